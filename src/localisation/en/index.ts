@@ -1,0 +1,35 @@
+import { addJellyfin } from './addJellyfin';
+import { addPlex } from './addPlex';
+import { common } from './common';
+import { detail } from './detail';
+import { dj } from './dj';
+import { errors } from './errors';
+import { home } from './home';
+import { library } from './library';
+import { music } from './music';
+import { nowPlaying } from './nowPlaying';
+import { onboarding } from './onboarding';
+import { player } from './player';
+import { search } from './search';
+import { servers } from './servers';
+import { settings } from './settings';
+import { tabs } from './tabs';
+
+export const catalog = {
+    addJellyfin,
+    addPlex,
+    common,
+    detail,
+    dj,
+    errors,
+    home,
+    library,
+    music,
+    nowPlaying,
+    onboarding,
+    player,
+    search,
+    servers,
+    settings,
+    tabs,
+};

@@ -1,0 +1,32 @@
+export type MediaServerErrorKind =
+    | 'unreachable'
+    | 'cancelled'
+    | 'unauthorized'
+    | 'forbidden'
+    | 'notFound'
+    | 'rateLimited'
+    | 'badRequest'
+    | 'serverError'
+    | 'serverStarting'
+    | 'invalidResponse'
+    | 'tokenStorageFailed'
+    | 'remotePlaybackNotEntitled'
+    | 'dolbyVisionRefused'
+    | 'conversionForbidden'
+    | 'playbackRefused';
+
+/** Keeps no request and no underlying error, because those hold the token. */
+export class MediaServerError extends Error {
+    constructor(
+        readonly kind: MediaServerErrorKind,
+        message: string,
+    ) {
+        super(message);
+        this.name = 'MediaServerError';
+    }
+}
+
+/** Any other error comes from code that met a response it did not expect. */
+export function getErrorKind(error: unknown): MediaServerErrorKind {
+    return error instanceof MediaServerError ? error.kind : 'invalidResponse';
+}
