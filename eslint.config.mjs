@@ -22,7 +22,7 @@ const LAYER_DEPENDENCIES = {
     playback: [...BASE_LAYERS, 'media-servers'],
     dj: [...BASE_LAYERS, 'media-servers'],
     store: STORE_LAYERS,
-    screens: [...UI_LAYERS, ...STORE_LAYERS, 'components', 'store'],
+    screens: [...STORE_LAYERS, 'theme', 'localisation', 'assets', 'components', 'store'],
 };
 
 const IMPORT_ZONES = [

@@ -1,4 +1,5 @@
 import type { ClientContext, RequestTimeouts } from '@/media-servers/ServerConnection';
+import type { PlatformServices } from '@/platform/PlatformServices';
 
 export interface Timeouts extends RequestTimeouts {
     /** The interval between probes of an offline server. */
@@ -28,3 +29,7 @@ export const DEFAULT_TIMEOUTS: Timeouts = {
     videoStallMs: 30_000,
     djRequestMs: 30_000,
 };
+
+export function getClientContext({ device }: PlatformServices, config: AppConfig): ClientContext {
+    return { device, timeouts: config.timeouts, plexUrls: config.plexUrls };
+}

@@ -8,6 +8,8 @@ export interface ServerAddress {
     /** Base URL with any path prefix and no trailing slash. */
     url: string;
     type: ConnectionType;
+    /** Plex's plain-HTTP LAN address, used only when no other address responds. */
+    isFallback?: boolean;
 }
 
 /** One user on one media server. Two users of a server are two records that share nothing. */

@@ -7,6 +7,7 @@ import { errors } from './errors';
 import { home } from './home';
 import { library } from './library';
 import { music } from './music';
+import { musicLibrary } from './musicLibrary';
 import { nowPlaying } from './nowPlaying';
 import { onboarding } from './onboarding';
 import { player } from './player';
@@ -25,6 +26,7 @@ export const catalog = {
     home,
     library,
     music,
+    musicLibrary,
     nowPlaying,
     onboarding,
     player,

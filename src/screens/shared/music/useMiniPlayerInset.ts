@@ -1,0 +1,3 @@
+export function useMiniPlayerInset(): number {
+    return 0;
+}

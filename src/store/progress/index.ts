@@ -1,0 +1,10 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { serverRemoved } from '../servers';
+import { deleteServerEntry } from '../servers/deleteServerEntry';
+
+export const pendingProgressSlice = createSlice({
+    name: 'pendingProgress',
+    initialState: { byServerId: {} },
+    reducers: {},
+    extraReducers: builder => builder.addCase(serverRemoved, deleteServerEntry),
+});
