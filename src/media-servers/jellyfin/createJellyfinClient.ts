@@ -1,0 +1,46 @@
+import type { LibraryClient, MediaServerClient } from '../MediaServerClient';
+import type { ClientContext, ServerConnection } from '../ServerConnection';
+import { getDetail } from './detail';
+import { getItemsInProgress, getNextUp, getRecentlyAdded } from './home';
+import { getImageSource } from './images';
+import { getGenres, getLibraries } from './libraries';
+import { getItems, getLetterIndex } from './lists';
+import { createMusicClient } from './music';
+import { createPlaybackClient } from './playback';
+import { createProgressClient } from './progress';
+import { createSearchClient } from './search';
+import { getEpisodes, getEpisodeToPlay, getNextEpisode, getSeasons } from './shows';
+
+function createLibraryClient(connection: ServerConnection): LibraryClient {
+    return {
+        getLibraries: () => getLibraries(connection),
+        getItems: (query, range) => getItems(connection, query, range),
+        getLetterIndex: (query, letter) => getLetterIndex(connection, query, letter),
+        getGenres: library => getGenres(connection, library),
+        getDetail: itemId => getDetail(connection, itemId),
+        getSeasons: showId => getSeasons(connection, showId),
+        getEpisodes: (showId, seasonId) => getEpisodes(connection, showId, { seasonId }),
+        getEpisodeToPlay: showId => getEpisodeToPlay(connection, showId),
+        getNextEpisode: episode => getNextEpisode(connection, episode),
+        getContinueWatching: () => getItemsInProgress(connection, null),
+        getNextUp: () => getNextUp(connection),
+        getRecentlyAdded: library => getRecentlyAdded(connection, library),
+    };
+}
+
+export function createJellyfinClient(
+    connection: ServerConnection,
+    context: ClientContext,
+): MediaServerClient {
+    return {
+        library: createLibraryClient(connection),
+        search: createSearchClient(connection),
+        music: createMusicClient(connection),
+        playback: createPlaybackClient(connection, context),
+        progress: createProgressClient(connection),
+        getImageSource: (path, widthPx) => getImageSource(connection, path, widthPx),
+        async signOut() {
+            await connection.request({ method: 'POST', path: '/Sessions/Logout' });
+        },
+    };
+}

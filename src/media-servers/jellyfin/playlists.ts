@@ -1,0 +1,104 @@
+import type {
+    BaseItemDto,
+    CreatePlaylistDto,
+    PlaylistCreationResult,
+} from '@jellyfin/sdk/lib/generated-client/models';
+import type { PlaylistEntry } from '@/domain/items';
+import { splitIntoBatches } from '../listRules';
+import type { MusicClient } from '../MediaServerClient';
+import { MediaServerError } from '../MediaServerError';
+import { readRecord, readString } from '../readJson';
+import type { ServerConnection } from '../ServerConnection';
+import {
+    formatPath,
+    LIST_FIELDS,
+    mapItemOfType,
+    requestItems,
+    requestRows,
+    TRACK_QUERY,
+} from './requestItems';
+
+/** Ids to append go in the URL, which Jellyfin limits to 8 kB. */
+const IDS_PER_REQUEST = 100;
+
+type PlaylistMethods = Pick<
+    MusicClient,
+    | 'getPlaylists'
+    | 'getPlaylistEntries'
+    | 'createPlaylist'
+    | 'renamePlaylist'
+    | 'deletePlaylist'
+    | 'addPlaylistTracks'
+    | 'removePlaylistEntry'
+>;
+
+function mapPlaylistEntry(row: unknown): PlaylistEntry | null {
+    const track = mapItemOfType(row, 'track');
+    const entryId = readString(readRecord<BaseItemDto>(row).PlaylistItemId);
+    return track && { entryId: entryId ?? track.id, track };
+}
+
+async function createPlaylist(
+    connection: ServerConnection,
+    title: string,
+    trackIds: string[],
+): Promise<string> {
+    const body: CreatePlaylistDto = {
+        Name: title,
+        Ids: trackIds,
+        UserId: connection.getServer().userId,
+        MediaType: 'Audio',
+        // The default shows the playlist to every user of the server.
+        IsPublic: false,
+    };
+    const result = await connection.request({ method: 'POST', path: '/Playlists', body });
+    const playlistId = readString(readRecord<PlaylistCreationResult>(result).Id);
+    if (playlistId === null) {
+        throw new MediaServerError('invalidResponse', 'POST /Playlists returned no Id');
+    }
+    return playlistId;
+}
+
+export function createPlaylistMethods(connection: ServerConnection): PlaylistMethods {
+    return {
+        getPlaylists: () =>
+            requestItems(connection, 'playlist', {
+                path: '/Items',
+                query: {
+                    recursive: true,
+                    includeItemTypes: 'Playlist',
+                    sortBy: 'SortName',
+                    fields: `${LIST_FIELDS},ChildCount,CanDelete`,
+                },
+            }),
+
+        getPlaylistEntries(playlistId, range) {
+            const path = formatPath`/Playlists/${playlistId}/Items`;
+            const query = { ...range, fields: TRACK_QUERY.fields };
+            return requestRows(connection, { path, query }, mapPlaylistEntry);
+        },
+
+        createPlaylist: (title, trackIds) => createPlaylist(connection, title, trackIds),
+
+        async renamePlaylist(playlistId, title) {
+            const path = formatPath`/Playlists/${playlistId}`;
+            await connection.request({ method: 'POST', path, body: { Name: title } });
+        },
+
+        async deletePlaylist(playlistId) {
+            await connection.request({ method: 'DELETE', path: formatPath`/Items/${playlistId}` });
+        },
+
+        async addPlaylistTracks(playlistId, trackIds) {
+            const path = formatPath`/Playlists/${playlistId}/Items`;
+            for (const batch of splitIntoBatches(trackIds, IDS_PER_REQUEST)) {
+                await connection.request({ method: 'POST', path, query: { ids: batch.join(',') } });
+            }
+        },
+
+        async removePlaylistEntry(playlistId, entryId) {
+            const path = formatPath`/Playlists/${playlistId}/Items`;
+            await connection.request({ method: 'DELETE', path, query: { entryIds: entryId } });
+        },
+    };
+}
