@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { ImagePath } from '@/domain/items';
+import { COLORS } from '@/theme/colors';
+import { Gradient } from './Gradient';
+import { useScreenScrollY } from './ScreenContext';
+import { ServerImage } from './ServerImage';
+import { useReduceMotion } from './useReduceMotion';
+
+const ASPECT_RATIO = 16 / 9;
+// The top is shaded for the status bar, and the bottom for the title.
+const TITLE_STOPS = [
+    [0, 0.4],
+    [0.25, 0],
+    [0.42, 0.04],
+    [0.7, 0.62],
+    [0.88, 0.9],
+    [1, 1],
+] as const;
+const STATUS_BAR_STOPS = [
+    [0, 0.4],
+    [0.45, 0],
+] as const;
+
+const styles = StyleSheet.create({
+    frame: {
+        ...StyleSheet.absoluteFill,
+        overflow: 'hidden',
+        transformOrigin: 'center bottom',
+        backgroundColor: COLORS.dark.surfaceElevated,
+    },
+});
+
+interface BackdropProps {
+    path: ImagePath | null;
+    height: number;
+    hasTitle: boolean;
+}
+
+/** Fills its parent with artwork that scrolls at half speed and stretches on overscroll. */
+export function Backdrop({ path, height, hasTitle }: BackdropProps): ReactNode {
+    const { width } = useWindowDimensions();
+    const scrollY = useScreenScrollY();
+    const parallaxRatio = useReduceMotion() ? 0 : 0.5;
+    const stretch = useAnimatedStyle(() => ({
+        transform: [{ scale: 1 + Math.max(-scrollY.get(), 0) / height }],
+    }));
+    const parallax = useAnimatedStyle(() => ({
+        transform: [{ translateY: Math.min(Math.max(scrollY.get(), 0), height) * parallaxRatio }],
+    }));
+
+    return (
+        <Animated.View style={[styles.frame, stretch]}>
+            <Animated.View style={[StyleSheet.absoluteFill, parallax]}>
+                {path !== null && (
+                    <ServerImage path={path} width={Math.max(width, height * ASPECT_RATIO)} />
+                )}
+            </Animated.View>
+            <Gradient
+                color={COLORS.dark.background}
+                stops={hasTitle ? TITLE_STOPS : STATUS_BAR_STOPS}
+                style={{ bottom: -1 }}
+            />
+        </Animated.View>
+    );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
+
+const styles = StyleSheet.create({
+    row: { flexGrow: 0, flexShrink: 0 },
+    // The vertical padding holds the chips' hitSlop, which a scroll view would clip.
+    content: {
+        alignItems: 'center',
+        gap: SPACING.xs,
+        paddingHorizontal: SCREEN_MARGIN,
+        paddingVertical: SPACING.xxs,
+    },
+});
+
+interface ChipRowProps {
+    children: ReactNode;
+    style?: StyleProp<ViewStyle>;
+}
+
+export function ChipRow({ children, style }: ChipRowProps): ReactNode {
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={[styles.row, style]}
+            contentContainerStyle={styles.content}
+        >
+            {children}
+        </ScrollView>
+    );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import type { ImagePath } from '@/domain/items';
+import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { Backdrop } from './Backdrop';
+import { DarkTheme } from './DarkTheme';
+import { DetailTitle } from './DetailTitle';
+import { useIsLargeText } from './useIsLargeText';
+
+const LARGE_TEXT_BACKDROP_HEIGHT = 220;
+const OVERLAP_RADIUS = 20;
+
+const Lines = styled.View`
+    margin-top: auto;
+    padding: ${SPACING.md}px ${SCREEN_MARGIN}px;
+    gap: ${SPACING.xs}px;
+`;
+
+// In the light theme, the rounded top of the content that overlaps the backdrop.
+const ContentEdge = styled.View`
+    height: ${OVERLAP_RADIUS + 1}px;
+    margin-bottom: -1px;
+    border-top-left-radius: ${OVERLAP_RADIUS}px;
+    border-top-right-radius: ${OVERLAP_RADIUS}px;
+    background-color: ${({ theme }) => theme.colors.background};
+`;
+
+interface DetailHeaderProps {
+    title: string;
+    backdropPath: ImagePath | null;
+    logoPath?: ImagePath | null;
+    height: number;
+    /** The lines under the title. */
+    children?: ReactNode;
+}
+
+/** The top of a movie, show or artist. At large text sizes the title moves below the artwork. */
+export function DetailHeader({
+    title,
+    backdropPath,
+    logoPath = null,
+    height,
+    children,
+}: DetailHeaderProps): ReactNode {
+    const { scheme } = useTheme();
+    const isLargeText = useIsLargeText();
+
+    if (isLargeText) {
+        return (
+            <View>
+                <View style={{ height: LARGE_TEXT_BACKDROP_HEIGHT }}>
+                    <Backdrop
+                        path={backdropPath}
+                        height={LARGE_TEXT_BACKDROP_HEIGHT}
+                        hasTitle={false}
+                    />
+                </View>
+                <Lines>
+                    <DetailTitle title={title} logoPath={null} />
+                    {children}
+                </Lines>
+            </View>
+        );
+    }
+
+    return (
+        <View style={{ minHeight: height }}>
+            <Backdrop path={backdropPath} height={height} hasTitle />
+            <DarkTheme>
+                <Lines>
+                    <DetailTitle title={title} logoPath={logoPath} />
+                    {children}
+                </Lines>
+            </DarkTheme>
+            {scheme === 'light' && <ContentEdge />}
+        </View>
+    );
+}
