@@ -3,7 +3,7 @@ import type { MediaServerClient } from '@/media-servers/MediaServerClient';
 import { getErrorKind, type MediaServerErrorKind } from '@/media-servers/MediaServerError';
 import type { ResponseKey } from '../offline-cache/createOfflineCache';
 import { selectServer } from '../servers';
-import type { AppDispatch, AppThunk } from '../types';
+import type { AppDispatch, AppThunk, RootState } from '../types';
 import { api, type DataTag, type QueryError } from './index';
 
 interface ServerQueryOptions<Args, Data> {
@@ -38,6 +38,8 @@ export interface ServerQuery<Args, Data> {
     isStored: boolean;
     useFetchedData: QueryHook<Args, Data>;
     useStoredData: QueryHook<Args, Data | null>;
+    /** The server's response, if a screen has loaded it recently. */
+    selectFetchedData(state: RootState, serverId: string, args: Args): Data | undefined;
 }
 
 /** After these errors a stored response describes something that the user can no longer open. */
@@ -111,5 +113,12 @@ export function defineServerQuery<Args, Data>(
     if (!fetched || !stored) {
         throw new Error(`RTK Query did not register the endpoint ${name}`);
     }
-    return { name, isStored, useFetchedData: fetched.useQuery, useStoredData: stored.useQuery };
+    return {
+        name,
+        isStored,
+        useFetchedData: fetched.useQuery,
+        useStoredData: stored.useQuery,
+        selectFetchedData: (state, serverId, args) =>
+            fetched.select({ serverId, args })(state).data,
+    };
 }

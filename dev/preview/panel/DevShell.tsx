@@ -1,0 +1,3 @@
+export function DevShell() {
+    return null;
+}

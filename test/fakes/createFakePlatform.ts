@@ -1,0 +1,78 @@
+import { Platform } from 'react-native';
+import type { DeviceCapabilities } from '@/domain/deviceCapabilities';
+import type { AppLifecycle, AppStatus, PlatformServices } from '@/platform/PlatformServices';
+import { createEmitter } from '@/utility/createEmitter';
+import { DEVICE_PROFILES } from '../deviceProfiles';
+import { TEST_DEVICE } from '../factories';
+import {
+    createFakeAudioOutput,
+    createFakeAudioPlayer,
+    type FakeAudioOutput,
+    type FakeAudioPlayer,
+} from './createFakeAudio';
+import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
+import {
+    createMemoryStorage,
+    createMemoryTokenStorage,
+    type MemoryStorage,
+    type MemoryTokenStorage,
+} from './createMemoryStorage';
+import { FakeBlurView, FakeImage, FakeVideo, FakeWebView } from './fakeViews';
+
+interface FakeAppLifecycle extends AppLifecycle {
+    setStatus(status: AppStatus): void;
+}
+
+export interface FakePlatform extends PlatformServices {
+    tokenStorage: MemoryTokenStorage;
+    keyValueStorage: MemoryStorage;
+    network: FakeNetwork;
+    appLifecycle: FakeAppLifecycle;
+    audioPlayer: FakeAudioPlayer;
+    audioOutput: FakeAudioOutput;
+    copiedTexts: string[];
+    imageCacheClearCount: number;
+}
+
+function createFakeAppLifecycle(): FakeAppLifecycle {
+    const { addListener, emit } = createEmitter<AppStatus>();
+    let status: AppStatus = 'active';
+    return {
+        getStatus: () => status,
+        addListener,
+        setStatus(newStatus) {
+            status = newStatus;
+            emit(status);
+        },
+    };
+}
+
+/** A recent phone of the platform that Jest runs as, unless `capabilities` says otherwise. */
+export function createFakePlatform(capabilities?: DeviceCapabilities): FakePlatform {
+    const isIos = Platform.OS === 'ios';
+    const defaultCapabilities = isIos
+        ? DEVICE_PROFILES.iphone15Pro
+        : DEVICE_PROFILES.androidFlagship;
+    const platform: FakePlatform = {
+        tokenStorage: createMemoryTokenStorage(),
+        keyValueStorage: createMemoryStorage(),
+        network: createFakeNetwork(),
+        appLifecycle: createFakeAppLifecycle(),
+        device: { ...TEST_DEVICE, osName: isIos ? 'iOS' : 'Android' },
+        audioPlayer: createFakeAudioPlayer(),
+        audioOutput: createFakeAudioOutput(),
+        getDeviceCapabilities: async () => capabilities ?? defaultCapabilities,
+        copiedTexts: [],
+        copyText: text => platform.copiedTexts.push(text),
+        imageCacheClearCount: 0,
+        async clearImageCache() {
+            platform.imageCacheClearCount += 1;
+        },
+        AudioHost: () => null,
+        Video: FakeVideo,
+        Image: FakeImage,
+        WebView: FakeWebView,
+        BlurView: FakeBlurView,
+    };
+    return platform;
+}
