@@ -46,3 +46,33 @@ export const TEST_LOGINS = {
         canTranscode: false,
     },
 } satisfies Record<string, TestLogin>;
+
+export interface PlexHomeLogin extends TestLogin {
+    /** The four digits that switching to this user requires. */
+    pin: string | null;
+}
+
+/** The members of one Plex Home. Only the administrator can approve a sign-in. */
+export const PLEX_HOME_LOGINS = {
+    administrator: {
+        ...DEFAULTS,
+        username: 'maya',
+        password: '',
+        description: 'Administers a Plex Home',
+        pin: null,
+    },
+    managed: {
+        ...DEFAULTS,
+        username: 'Kids',
+        password: '',
+        description: 'Is a managed user',
+        pin: null,
+    },
+    withPin: {
+        ...DEFAULTS,
+        username: 'Robin',
+        password: '',
+        description: 'Is a managed user with a PIN',
+        pin: '2468',
+    },
+} satisfies Record<string, PlexHomeLogin>;

@@ -62,4 +62,6 @@ export interface ServerProtocol {
     checkAuthorization(server: Server, connection: VerifiedConnection): Promise<AuthorizationCheck>;
     /** Reads the server's current addresses after every saved one has failed. */
     discoverAddresses?(server: Server, credentials: Credentials): Promise<ServerAddress[]>;
+    /** Whether the phone is now on the server's own network, where a fallback address is safe. */
+    isOnServerNetwork?(server: Server, credentials: Credentials): Promise<boolean>;
 }

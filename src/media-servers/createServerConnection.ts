@@ -44,7 +44,13 @@ async function probeServer(options: ServerConnectionOptions): Promise<Selection>
     }
 
     const { machineId, activeUrl: cachedUrl } = server;
-    const probeOptions = { machineId, cachedUrl, timeouts, readIdentity: protocol.readIdentity };
+    const probeOptions = {
+        machineId,
+        cachedUrl,
+        timeouts,
+        readIdentity: protocol.readIdentity,
+        isOnServerNetwork: () => protocol.isOnServerNetwork?.(server, credentials),
+    };
     let selection = selectAddress({ ...probeOptions, addresses: server.addresses });
     if ((await selection.first) === null && protocol.discoverAddresses) {
         const addresses = await protocol.discoverAddresses(server, credentials).catch(() => []);

@@ -1,8 +1,6 @@
 import type { ConnectionType, ServerAddress } from '@/domain/server';
 import type { RequestTimeouts, ServerProtocol } from './ServerConnection';
 
-const TYPES_BY_PREFERENCE: ConnectionType[] = ['local', 'remote', 'plexRelay'];
-
 interface SelectionOptions {
     machineId: string;
     addresses: ServerAddress[];
@@ -10,6 +8,8 @@ interface SelectionOptions {
     cachedUrl: string | null;
     readIdentity: ServerProtocol['readIdentity'];
     timeouts: RequestTimeouts;
+    /** True moves the fallback addresses from the last position to the one after local. */
+    isOnServerNetwork?(): Promise<boolean> | undefined;
 }
 
 /** Each promise gives null when no address returns the server's id. */
@@ -60,17 +60,24 @@ export function selectAddress(options: SelectionOptions): AddressSelection {
         );
     }
 
+    async function probeType(type: ConnectionType): Promise<ServerAddress | null> {
+        const group = addresses.filter(address => address.type === type && !address.isFallback);
+        const httpsProbe = probeAll(group.filter(({ url }) => isHttps(url)));
+        const httpProbe = probeAll(group.filter(({ url }) => !isHttps(url)));
+        return (await httpsProbe) ?? (await httpProbe);
+    }
+
     async function findPreferredAddress(): Promise<ServerAddress | null> {
-        for (const type of TYPES_BY_PREFERENCE) {
-            const group = addresses.filter(address => address.type === type && !address.isFallback);
-            const httpsProbe = probeAll(group.filter(({ url }) => isHttps(url)));
-            const httpProbe = probeAll(group.filter(({ url }) => !isHttps(url)));
-            const address = (await httpsProbe) ?? (await httpProbe);
-            if (address) {
-                return address;
-            }
+        const fallbackProbe = probeAll(addresses.filter(address => address.isFallback));
+        const localAddress = await probeType('local');
+        if (localAddress) {
+            return localAddress;
         }
-        return probeAll(addresses.filter(address => address.isFallback));
+        const fallback = await fallbackProbe;
+        if (fallback && (await options.isOnServerNetwork?.()?.catch(() => false))) {
+            return fallback;
+        }
+        return (await probeType('remote')) ?? (await probeType('plexRelay')) ?? fallback;
     }
 
     const preferred = findPreferredAddress();

@@ -1,5 +1,5 @@
 import type { ConnectionType, ServerAddress } from '@/domain/server';
-import { isPrivateHost } from '@/utility/serverAddress';
+import { formatBaseUrl, isPrivateHost, parseServerAddress } from '@/utility/serverAddress';
 import { readBoolean, readNumber, readRecord, readString } from '../../readJson';
 import { readRecords, type Fields } from '../mappers/readFields';
 
@@ -16,8 +16,6 @@ export interface PlexResource {
     isOnServerNetwork: boolean;
 }
 
-const CONNECTION_URI = /^(https?):\/\/(\[[^\]]+\]|[^/:?#@]+)(?::\d+)?(?:\/[^?#]*)?$/i;
-
 function getConnectionType(connection: Fields): ConnectionType {
     if (readBoolean(connection.relay)) {
         return 'plexRelay';
@@ -27,27 +25,24 @@ function getConnectionType(connection: Fields): ConnectionType {
 
 /** Skips a plain HTTP URL with a public host, which would expose the token. */
 function mapAddress(connection: Fields, isHttpsRequired: boolean): ServerAddress | null {
-    const [uri, scheme, host] = readString(connection.uri)?.match(CONNECTION_URI) ?? [];
-    if (uri === undefined || host === undefined) {
+    const address = parseServerAddress(readString(connection.uri) ?? '');
+    if (!address?.scheme) {
         return null;
     }
-    if (scheme?.toLowerCase() === 'http' && (isHttpsRequired || !isPrivateHost(host))) {
+    if (address.scheme === 'http' && (isHttpsRequired || !isPrivateHost(address.host))) {
         return null;
     }
-    return { url: uri.replace(/\/+$/, ''), type: getConnectionType(connection) };
+    return { url: formatBaseUrl(address.scheme, address), type: getConnectionType(connection) };
 }
 
 /** DNS rebinding protection or an internet outage stops a local plex.direct name from resolving. */
 function mapFallbackAddress(connection: Fields): ServerAddress | null {
-    const address = readString(connection.address);
-    const port = readNumber(connection.port);
-    if (getConnectionType(connection) !== 'local' || address === null || port === null) {
+    const address = parseServerAddress(readString(connection.address) ?? '');
+    if (getConnectionType(connection) !== 'local' || !address || !isPrivateHost(address.host)) {
         return null;
     }
-    const host = address.includes(':') ? `[${address}]` : address;
-    const url = `http://${host}:${port}`;
-    const isAllowed = CONNECTION_URI.exec(url)?.[2] === host && isPrivateHost(host);
-    return isAllowed ? { url, type: 'local', isFallback: true } : null;
+    const url = formatBaseUrl('http', { ...address, port: readNumber(connection.port) });
+    return { url, type: 'local', isFallback: true };
 }
 
 function mapAddresses(resource: Fields): ServerAddress[] {
