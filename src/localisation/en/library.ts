@@ -1,1 +1,45 @@
-export const library = {};
+export const library = {
+    title: 'Library',
+    index: 'Jump to letter',
+    pageFailed: 'Couldn’t load more',
+    savedCount: '%{value} saved',
+    picker: {
+        title: 'Libraries',
+    },
+    options: {
+        title: 'Sort and filter',
+        sortBy: 'Sort by',
+        order: 'Order',
+        genre: 'Genre',
+        allGenres: 'All genres',
+        unwatched: 'Unwatched',
+        unwatchedOnly: 'Unwatched only',
+        sortLabel: 'Sort by %{field}, %{direction}',
+        genreLabel: 'Genre: %{genre}',
+        genresOffline: 'Genres are available when the server is back.',
+        genresFailed: 'Couldn’t load the genres',
+        showCount: 'Show %{items}',
+        show: 'Show results',
+    },
+    sortFields: { title: 'Title', artist: 'Artist', addedAt: 'Date added', year: 'Year' },
+    textOrder: { ascending: 'A to Z', descending: 'Z to A' },
+    dateOrder: { ascending: 'Oldest first', descending: 'Newest first' },
+    noLibraries: {
+        title: 'No movies or shows',
+        message: 'Add a Movies or Shows library on %{serverName}, or ask its owner to share one.',
+    },
+    empty: {
+        title: 'Nothing here yet',
+        message: 'What you add to this library on your server appears here.',
+    },
+    noMatches: {
+        title: 'Nothing matches',
+        message: 'Try another genre, or clear the filters.',
+        action: 'Clear filters',
+    },
+    nothingSaved: {
+        title: 'Nothing saved yet',
+        message: 'What you browse while connected is saved for when you’re offline.',
+    },
+    refresh: 'Refresh',
+};
