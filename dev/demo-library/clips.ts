@@ -1,4 +1,4 @@
-import type { DemoAudioFile, DemoMarker, HlsRendition, VideoClip } from './model';
+import type { DemoMarker, HlsRendition, VideoClip } from './model';
 
 export const VIDEO_DURATION_MS = 600_000;
 
@@ -82,18 +82,12 @@ export const AUDIO_FORMATS = {
 
 export type AudioFormatName = keyof typeof AUDIO_FORMATS;
 
-export function describeAudioFile(melody: Melody, formatName: AudioFormatName): DemoAudioFile {
-    const { suffix, ...format } = AUDIO_FORMATS[formatName];
-    const file = `media/${melody.name}${suffix}.${format.container}`;
-    const sizeBytes = 2_000_000;
-    return {
-        ...format,
-        file,
-        sizeBytes,
-        bitrateKbps: Math.round((sizeBytes * 8) / melody.durationMs),
-        durationMs: melody.durationMs,
-        mp3File: `media/${melody.name}.mp3`,
-        // The usual extension, .ts, is TypeScript's.
-        hlsRendition: describeRendition(melody.name, 'mpegts'),
-    };
+export function getAudioFile(melody: Melody, formatName: AudioFormatName): string {
+    const { suffix, container } = AUDIO_FORMATS[formatName];
+    return `media/${melody.name}${suffix}.${container}`;
+}
+
+export function getAudioRendition(melody: Melody): HlsRendition {
+    // The usual extension, .ts, is TypeScript's.
+    return describeRendition(melody.name, 'mpegts');
 }

@@ -1,7 +1,8 @@
 import catalog from './catalog.json';
-import { type AudioFormatName, describeAudioFile, MELODIES } from './clips';
+import { type AudioFormatName, MELODIES } from './clips';
 import { createDemoActivity } from './createDemoActivity';
 import { DEMO_ITEMS, SECTION_TITLES } from './demoItems';
+import { describeAudioFile } from './describeAudioFile';
 import { getCyclicElement } from './getCyclicElement';
 import { findDemoItem } from './items';
 import { LibraryBuilder } from './LibraryBuilder';

@@ -1,7 +1,8 @@
 import catalog from './catalog.json';
-import { describeAudioFile, MELODIES } from './clips';
+import { MELODIES } from './clips';
 import { addTrackStates } from './createDemoActivity';
 import { PLAYLIST_TITLES, SECTION_TITLES } from './demoItems';
+import { describeAudioFile } from './describeAudioFile';
 import { getCyclicElement } from './getCyclicElement';
 import { LibraryBuilder } from './LibraryBuilder';
 import type { DemoActivity, DemoLibrary, DemoMovie, DemoTrack } from './model';

@@ -75,6 +75,9 @@ function countChildren(item: JellyfinItem, listChildren: typeof getChildren): nu
 /** What each value of the `fields` parameter adds to an item. */
 export const OPTIONAL_FIELDS: Record<string, FieldMapper> = {
     DateCreated: item => ({ DateCreated: formatDate(item.addedAt) }),
+    DateLastMediaAdded: item => ({
+        DateLastMediaAdded: item.type === 'show' ? formatDate(item.addedAt) : undefined,
+    }),
     SortName: item => ({ SortName: getSortName(item) }),
     ParentId: item => ({ ParentId: getParentId(item) }),
     CanDelete: item => ({ CanDelete: item.type === 'playlist' }),

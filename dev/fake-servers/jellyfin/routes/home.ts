@@ -5,14 +5,16 @@ import type { DemoItem, DemoShow } from '../../../demo-library/model';
 import type { UserState } from '../../shared/UserState';
 import { filterItems } from '../filterItems';
 import { mapItem, mapItemPage } from '../mapItem';
+import { getItemsInScope } from '../queryItems';
 import { authorizeRequest, type RequestContext } from '../RequestContext';
 import type { ServerState } from '../ServerState';
 
 const DEFAULT_LATEST_LIMIT = 20;
 
-function getResumableItems({ state, user }: RequestContext): DemoItem[] {
+function getResumableItems(context: RequestContext): DemoItem[] {
+    const { state, user } = context;
     const getLastPlayedAt = (item: DemoItem) => user.getItemState(item).lastPlayedAt ?? 0;
-    const videos = [...state.library.itemsById.values()]
+    const videos = getItemsInScope(context, true)
         .filter(isVideo)
         .flatMap(video =>
             video.versions.filter(version => user.getItemState(version).positionMs > 0),
