@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { ImagePath } from '@/domain/items';
 import { COLORS } from '@/theme/colors';
 import { Gradient } from './Gradient';
 import { useScreenScrollY } from './ScreenContext';
 import { ServerImage } from './ServerImage';
+import { useIsScrolledPast } from './useIsScrolledPast';
 import { useReduceMotion } from './useReduceMotion';
 
 const ASPECT_RATIO = 16 / 9;
@@ -32,14 +34,24 @@ const styles = StyleSheet.create({
     },
 });
 
+/** Keeps the status bar white while the artwork is under it, in the light theme too. */
+function ArtworkStatusBar({ coveredOffset }: { coveredOffset: number }): ReactNode {
+    const isFocused = useIsFocused();
+    const isCovered = useIsScrolledPast(coveredOffset);
+
+    return isFocused && !isCovered && <StatusBar barStyle="light-content" />;
+}
+
 interface BackdropProps {
     path: ImagePath | null;
     height: number;
+    /** The scroll offset at which the navigation bar covers the artwork. */
+    coveredOffset: number;
     hasTitle: boolean;
 }
 
 /** Fills its parent with artwork that scrolls at half speed and stretches on overscroll. */
-export function Backdrop({ path, height, hasTitle }: BackdropProps): ReactNode {
+export function Backdrop({ path, height, coveredOffset, hasTitle }: BackdropProps): ReactNode {
     const { width } = useWindowDimensions();
     const scrollY = useScreenScrollY();
     const parallaxRatio = useReduceMotion() ? 0 : 0.5;
@@ -52,6 +64,7 @@ export function Backdrop({ path, height, hasTitle }: BackdropProps): ReactNode {
 
     return (
         <Animated.View style={[styles.frame, stretch]}>
+            <ArtworkStatusBar coveredOffset={coveredOffset} />
             <Animated.View style={[StyleSheet.absoluteFill, parallax]}>
                 {path !== null && (
                     <ServerImage path={path} width={Math.max(width, height * ASPECT_RATIO)} />

@@ -6,9 +6,9 @@ import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { Backdrop } from './Backdrop';
 import { DarkTheme } from './DarkTheme';
 import { DetailTitle } from './DetailTitle';
+import { useBackdropLayout } from './useBackdropLayout';
 import { useIsLargeText } from './useIsLargeText';
 
-const LARGE_TEXT_BACKDROP_HEIGHT = 220;
 const OVERLAP_RADIUS = 20;
 
 const Lines = styled.View`
@@ -30,6 +30,7 @@ interface DetailHeaderProps {
     title: string;
     backdropPath: ImagePath | null;
     logoPath?: ImagePath | null;
+    /** On a phone 390 wide; see `useBackdropLayout`. */
     height: number;
     /** The lines under the title. */
     children?: ReactNode;
@@ -40,19 +41,21 @@ export function DetailHeader({
     title,
     backdropPath,
     logoPath = null,
-    height,
+    height: designHeight,
     children,
 }: DetailHeaderProps): ReactNode {
     const { scheme } = useTheme();
     const isLargeText = useIsLargeText();
+    const { height, revealOffset } = useBackdropLayout(designHeight);
 
     if (isLargeText) {
         return (
             <View>
-                <View style={{ height: LARGE_TEXT_BACKDROP_HEIGHT }}>
+                <View style={{ height }}>
                     <Backdrop
                         path={backdropPath}
-                        height={LARGE_TEXT_BACKDROP_HEIGHT}
+                        height={height}
+                        coveredOffset={revealOffset}
                         hasTitle={false}
                     />
                 </View>
@@ -66,7 +69,7 @@ export function DetailHeader({
 
     return (
         <View style={{ minHeight: height }}>
-            <Backdrop path={backdropPath} height={height} hasTitle />
+            <Backdrop path={backdropPath} height={height} coveredOffset={revealOffset} hasTitle />
             <DarkTheme>
                 <Lines>
                     <DetailTitle title={title} logoPath={logoPath} />

@@ -60,7 +60,6 @@ export function ModalLayer({
         <Modal
             isVisible={isVisible}
             statusBarTranslucent
-            navigationBarTranslucent
             deviceWidth={width}
             deviceHeight={height}
             backdropColor={colors.scrim}

@@ -12,7 +12,6 @@ import { usePlatform } from '@/platform/PlatformContext';
 import { DURATION_MS } from '@/theme/motion';
 import { useRequiredContext } from '@/utility/useRequiredContext';
 import { ImageSourceContext } from './ImageSourceContext';
-import { getImageWidthPx } from './imageWidth';
 
 interface ImageOptions {
     path: ImagePath;
@@ -73,7 +72,8 @@ function ImageRequest({
 
 /** Fills its parent with an image of the active server, requested for `width` points. */
 export function ServerImage({ width, ...options }: ImageOptions & { width: number }): ReactNode {
-    const widthPx = getImageWidthPx(width, PixelRatio.get());
+    // The client rounds this up to one of a few widths, which the image caches then share.
+    const widthPx = PixelRatio.getPixelSizeForLayoutSize(width);
 
     // The key resets the load state when a list recycles the cell for another item.
     return <ImageRequest key={`${widthPx}:${options.path}`} widthPx={widthPx} {...options} />;
