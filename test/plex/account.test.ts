@@ -6,7 +6,8 @@ import type { ServerAddress } from '@/domain/server';
 import { getUserUuid } from '../../dev/fake-servers/plex/account/accounts';
 import { startFakePlex, type FakePlex } from '../../dev/fake-servers/plex/startFakePlex';
 import { PLEX_HOME_LOGINS, TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
-import { connectToFakePlex, createAccountContext } from './connectToFakePlex';
+import { TEST_CLIENT_CONTEXT } from '../clientContext';
+import { connectToFakePlex } from './connectToFakePlex';
 
 const TEN_MINUTES_MS = 600_000;
 const { administrator, withPin } = PLEX_HOME_LOGINS;
@@ -16,7 +17,11 @@ let context: AccountContext;
 
 beforeEach(async () => {
     plex = await startFakePlex();
-    context = createAccountContext(plex);
+    context = {
+        ...TEST_CLIENT_CONTEXT,
+        clientId: 'client',
+        plexUrls: plex.accountService.plexUrls,
+    };
 });
 
 afterEach(() => plex.close());
