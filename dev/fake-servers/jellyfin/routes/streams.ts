@@ -2,12 +2,8 @@ import { type Request, Router } from 'express';
 
 import type { DemoAudioFile, HlsRendition } from '../../../demo-library/model';
 import { createSrtText, createWebVttText } from '../../../demo-library/subtitles';
-import {
-    HLS_CONTENT_TYPE,
-    selectHlsRendition,
-    sendDemoFile,
-    sendHlsPlaylist,
-} from '../../shared/media';
+import { HLS_CONTENT_TYPE, sendHlsPlaylist, sendHlsSegment } from '../../shared/hls';
+import { selectHlsRendition, sendDemoFile } from '../../shared/media';
 import { HttpError } from '../HttpError';
 import { listStreams } from '../mediaSources';
 import { Query } from '../Query';
@@ -55,7 +51,7 @@ function getQueryString(request: Request): string {
     return new URL(request.originalUrl, 'http://localhost').search;
 }
 
-function createHlsRouter(state: ServerState, segmentName: string, codecs: string): Router {
+function createHlsRouter(state: ServerState, codecs: string): Router {
     const router = Router();
 
     router.get('/:itemId/master.m3u8', (request, response) => {
@@ -69,8 +65,9 @@ function createHlsRouter(state: ServerState, segmentName: string, codecs: string
     });
 
     router.get('/:itemId/main.m3u8', (request, response) => {
-        const mediaUrl = `hls1/main/${segmentName}${getQueryString(request)}`;
-        sendHlsPlaylist(response, requireRendition(state, request), mediaUrl);
+        const getSegmentUrl = (segmentName: string) =>
+            `hls1/main/${segmentName}${getQueryString(request)}`;
+        sendHlsPlaylist(response, requireRendition(state, request), getSegmentUrl);
     });
 
     router.get('/:itemId/hls1/main/:segmentName', (request, response) => {
@@ -78,7 +75,7 @@ function createHlsRouter(state: ServerState, segmentName: string, codecs: string
         if (new Query(request).getText('StartTimeTicks')) {
             throw new HttpError(400, 'StartTimeTicks is not allowed in a segment request');
         }
-        sendDemoFile(response, rendition.mediaFile);
+        sendHlsSegment(response, rendition, request.params.segmentName);
     });
 
     return router;
@@ -125,7 +122,7 @@ export function createStreamsRouter(state: ServerState): Router {
         response.sendStatus(204);
     });
 
-    router.use('/videos', createHlsRouter(state, '0.mp4', 'avc1.64001f,mp4a.40.2'));
-    router.use('/audio', createHlsRouter(state, '0.ts', 'mp4a.40.2'));
+    router.use('/videos', createHlsRouter(state, 'avc1.64001f,mp4a.40.2'));
+    router.use('/audio', createHlsRouter(state, 'mp4a.40.2'));
     return router;
 }

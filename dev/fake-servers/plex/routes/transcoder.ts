@@ -3,7 +3,7 @@ import { type Request, Router } from 'express';
 import { VIDEO_DURATION_MS } from '../../../demo-library/clips';
 import { isVideo } from '../../../demo-library/items';
 import { createWebVttText } from '../../../demo-library/subtitles';
-import { HLS_CONTENT_TYPE, sendDemoFile, sendHlsPlaylist } from '../../shared/media';
+import { HLS_CONTENT_TYPE, sendHlsPlaylist, sendHlsSegment } from '../../shared/hls';
 import { readQuery } from '../../shared/requestLog';
 import { type Decision, decideMusicPlayback, decideVideoPlayback } from '../decidePlayback';
 import { HttpError, readPlexField, requireValue, sendContainer } from '../responses';
@@ -104,17 +104,14 @@ export function createSegmentRoutes(server: ServerState): Router {
             server.transcodes.get(String(session)),
             404,
         );
-        const mediaName = request.params.mediaType === 'music' ? 'media.ts' : 'media.mp4';
         if (fileName === 'index.m3u8') {
-            sendHlsPlaylist(response, rendition, mediaName);
-        } else if (fileName === mediaName) {
-            sendDemoFile(response, rendition.mediaFile);
+            sendHlsPlaylist(response, rendition, segmentName => segmentName);
         } else if (fileName === 'subtitles.m3u8' && segmentedSubtitle) {
             response.type(HLS_CONTENT_TYPE).send(SUBTITLE_PLAYLIST);
         } else if (fileName === 'subtitles.vtt' && segmentedSubtitle) {
             response.type('text/vtt').send(createWebVttText(segmentedSubtitle.language.tag));
         } else {
-            throw new HttpError(404);
+            sendHlsSegment(response, rendition, String(fileName));
         }
     });
 
