@@ -3,7 +3,7 @@ import { formatLanguage } from './formatLanguage';
 import { formatChannels } from './formatVideo';
 import { t } from './index';
 
-function formatTrackName({ language, title }: StreamTrack): string {
+export function formatTrackName({ language, title }: StreamTrack): string {
     return language === null && title !== null ? title : formatLanguage(language);
 }
 

@@ -1,10 +1,48 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PendingProgress } from '@/playback/pendingProgress';
 import { serverRemoved } from '../servers';
 import { deleteServerEntry } from '../servers/deleteServerEntry';
 
+interface PendingProgressState {
+    byServerId: Record<string, PendingProgress[]>;
+}
+
+const initialState: PendingProgressState = { byServerId: {} };
+
+const NO_ENTRIES: PendingProgress[] = [];
+
+function omitItem(entries: PendingProgress[] = [], itemId: string): PendingProgress[] {
+    return entries.filter(entry => entry.itemId !== itemId);
+}
+
 export const pendingProgressSlice = createSlice({
     name: 'pendingProgress',
-    initialState: { byServerId: {} },
-    reducers: {},
+    initialState,
+    reducers: {
+        pendingProgressSaved(
+            { byServerId },
+            { payload }: PayloadAction<{ serverId: string; entry: PendingProgress }>,
+        ) {
+            const { serverId, entry } = payload;
+            byServerId[serverId] = [...omitItem(byServerId[serverId], entry.itemId), entry];
+        },
+        pendingProgressDeleted(
+            { byServerId },
+            { payload }: PayloadAction<{ serverId: string; itemId: string }>,
+        ) {
+            const entries = byServerId[payload.serverId];
+            if (entries) {
+                byServerId[payload.serverId] = omitItem(entries, payload.itemId);
+            }
+        },
+    },
     extraReducers: builder => builder.addCase(serverRemoved, deleteServerEntry),
+    selectors: {
+        selectPendingProgress: (state, serverId: string) =>
+            state.byServerId[serverId] ?? NO_ENTRIES,
+    },
 });
+
+export const { pendingProgressSaved, pendingProgressDeleted } = pendingProgressSlice.actions;
+
+export const { selectPendingProgress } = pendingProgressSlice.selectors;

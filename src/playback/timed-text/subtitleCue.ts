@@ -1,0 +1,31 @@
+export interface SubtitleSpan {
+    text: string;
+    isItalic: boolean;
+}
+
+export interface SubtitleCue {
+    startMs: number;
+    endMs: number;
+    isTop: boolean;
+    spans: SubtitleSpan[];
+}
+
+/** A cue whose text still holds markup, which can override the two style flags. */
+export interface RawCue extends Omit<SubtitleCue, 'spans'> {
+    text: string;
+    isItalic: boolean;
+}
+
+/** Typeset ASS files can hold hundreds of simultaneous fragments. */
+const MAX_ACTIVE_CUE_COUNT = 4;
+
+export function getCueText({ spans }: SubtitleCue): string {
+    return spans.map(span => span.text).join('');
+}
+
+/** The cues on screen, earliest first. ASS repeats a line on several layers; it is listed once. */
+export function findActiveCues(cues: SubtitleCue[], positionMs: number): SubtitleCue[] {
+    const activeCues = cues.filter(cue => cue.startMs <= positionMs && positionMs < cue.endMs);
+    const cuesByText = new Map(activeCues.map(cue => [getCueText(cue), cue]));
+    return [...cuesByText.values()].slice(0, MAX_ACTIVE_CUE_COUNT);
+}
