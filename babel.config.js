@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 module.exports = {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
@@ -8,8 +10,8 @@ module.exports = {
     overrides: [
         {
             // Only the phone entry point reads build settings.
-            test: filename => filename === `${__dirname}/index.js`,
-            plugins: [['module:react-native-dotenv', { allowlist: ['DJ_RELAY_URL'] }]],
+            test: filename => filename === path.join(__dirname, 'index.js'),
+            plugins: [['module:react-native-dotenv', { allowlist: ['DJ_RELAY_URL'], quiet: true }]],
         },
     ],
 };

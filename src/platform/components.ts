@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { FlexStyle, StyleProp, ViewStyle } from 'react-native';
 
 // Each props type is a subset of the props of the library that implements it on the phone.
 
@@ -13,7 +13,7 @@ export interface ImageProps {
     source: ImageSource;
     resizeMode: 'cover' | 'contain' | 'stretch';
     blurRadius?: number;
-    style?: StyleProp<ViewStyle>;
+    style?: StyleProp<FlexStyle>;
     onLoad?(): void;
     onError?(): void;
 }
@@ -76,5 +76,7 @@ export interface VideoProps {
     onError(): void;
     /** The system paused playback: a call, unplugged headphones or the picture-in-picture button. */
     onInterruption(): void;
+    /** The picture-in-picture button resumed playback. */
+    onResume?(): void;
     onPictureInPictureStatusChanged(event: { isActive: boolean }): void;
 }

@@ -1,4 +1,6 @@
-// Hermes has TextEncoder, but React Native's types do not declare it.
+// Hermes has TextEncoder and btoa, but React Native's types do not declare them.
 declare class TextEncoder {
     encode(text: string): Uint8Array;
 }
+
+declare function btoa(binaryText: string): string;

@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#FFFFFF</color>
+    <color name="accent">#D6194F</color>
+</resources>
