@@ -66,7 +66,9 @@ function getTranscodeReasons(negotiation: Negotiation, streams: SelectedStreams)
     if (source.Bitrate > getMaxBitrate(negotiation)) {
         return ['ContainerBitrateExceedsLimit'];
     }
-    return body.EnableDirectPlay === false ? ['DirectPlayError'] : [...reasons];
+    return body.EnableDirectPlay === false && reasons.size === 0
+        ? ['DirectPlayError']
+        : [...reasons];
 }
 
 function createVideoParameters(
@@ -150,7 +152,7 @@ export function negotiatePlayback(negotiation: Negotiation): MediaSource {
         SupportsDirectStream: isDirectPlay,
         SupportsTranscoding: canTranscode && target !== undefined,
         DefaultAudioStreamIndex: streams.audio?.Index,
-        DefaultSubtitleStreamIndex: streams.subtitle?.Index,
+        DefaultSubtitleStreamIndex: streams.subtitle?.Index ?? negotiation.body.SubtitleStreamIndex,
         ...(!isDirectPlay &&
             canTranscode &&
             target && {

@@ -75,9 +75,15 @@ export function createShowsRouter(state: ServerState): Router {
     router.get('/Shows/NextUp', (request, response) => {
         const context = authorizeRequest(state, request);
         const { query, user } = context;
-        const seriesId = query.getText('seriesId');
+        const seriesId = query.getId('seriesId');
+        const shows =
+            seriesId === undefined
+                ? getStartedShows(context)
+                : getItemsOfType(state.library.itemsById.values(), 'show').filter(
+                      show => show.id === seriesId,
+                  );
         const includesResumable = query.getBoolean('enableResumable') ?? true;
-        const episodes = (seriesId ? [requireShow(state, seriesId)] : getStartedShows(context))
+        const episodes = shows
             .flatMap(show => findNextEpisode(show, user) ?? [])
             .filter(episode => includesResumable || user.getItemState(episode).positionMs === 0);
         response.json(mapItemPage(context, episodes));
