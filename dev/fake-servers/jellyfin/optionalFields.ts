@@ -6,6 +6,7 @@ import { createDigest, formatDate, formatId } from './formats';
 import { getSortName } from './itemNames';
 import { mapAudioSource, mapVideoSource, type MediaSource } from './mediaSources';
 import type { JellyfinItem } from './ServerState';
+import { findVersionInProgress } from './userData';
 
 type FieldMapper = (item: JellyfinItem, user: UserState) => object;
 
@@ -13,16 +14,16 @@ export function getGenres(item: JellyfinItem): DemoGenre[] {
     return item.type === 'playlist' ? [] : item.genres;
 }
 
-/** A version in progress comes first. */
+/** A main item, which has the lowest id, lists the version in progress first. */
 function mapMediaSources(item: JellyfinItem, user: UserState): MediaSource[] | undefined {
     if (!isVideo(item)) {
         return item.type === 'track' ? [mapAudioSource(item)] : undefined;
     }
-    const getRank = (version: { id: number }) =>
-        user.getItemState(version).positionMs > 0 ? 0 : 1;
-    return [...item.versions]
-        .sort((first, second) => getRank(first) - getRank(second))
-        .map(mapVideoSource);
+    const isMainItem = item.versions.every(version => version.id >= item.id);
+    const firstVersion = (isMainItem && findVersionInProgress(item, user)) || item.versions[0];
+    return [firstVersion, ...item.versions.filter(version => version !== firstVersion)].map(
+        mapVideoSource,
+    );
 }
 
 function mapPeople(item: JellyfinItem): object[] {

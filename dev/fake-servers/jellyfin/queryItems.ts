@@ -51,12 +51,13 @@ export function filterByType(context: RequestContext, items: JellyfinItem[]): Je
     );
 }
 
+/** A list never includes the further versions of a video, even when ids names one. */
 function getCandidates(context: RequestContext): JellyfinItem[] {
     const { state, user, query } = context;
     const ids = new Set(query.getIds('ids'));
     const items =
         ids.size > 0
-            ? [...ids].flatMap(id => state.findItem(id, user) ?? [])
+            ? [...ids].flatMap(id => state.library.itemsById.get(id) ?? user.findPlaylist(id) ?? [])
             : getItemsInScope(context, query.getBoolean('recursive') ?? false);
     return filterByType(context, items);
 }

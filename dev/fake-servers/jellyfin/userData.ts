@@ -1,4 +1,5 @@
 import { getLeaves, isVideo } from '../../demo-library/items';
+import type { DemoVersion, DemoVideo } from '../../demo-library/model';
 import type { UserState } from '../shared/UserState';
 import { formatDate, formatGuid, formatId, formatTicks } from './formats';
 import type { JellyfinItem } from './ServerState';
@@ -13,6 +14,14 @@ function countEpisodes(
     const episodes = getLeaves(item);
     const played = episodes.filter(episode => user.getItemState(episode).isWatched).length;
     return { total: episodes.length, played };
+}
+
+/** Of the versions with a position, the one that was played last. */
+export function findVersionInProgress(video: DemoVideo, user: UserState): DemoVersion | undefined {
+    const getLastPlayedAt = (version: DemoVersion) => user.getItemState(version).lastPlayedAt ?? 0;
+    return video.versions
+        .filter(version => user.getItemState(version).positionMs > 0)
+        .sort((first, second) => getLastPlayedAt(second) - getLastPlayedAt(first))[0];
 }
 
 export function isPlayed(item: JellyfinItem, user: UserState): boolean {

@@ -8,6 +8,7 @@ import { mapItem, mapItemPage } from '../mapItem';
 import { getItemsInScope } from '../queryItems';
 import { authorizeRequest, type RequestContext } from '../RequestContext';
 import type { ServerState } from '../ServerState';
+import { findVersionInProgress } from '../userData';
 
 const DEFAULT_LATEST_LIMIT = 20;
 
@@ -16,9 +17,7 @@ function getResumableItems(context: RequestContext): DemoItem[] {
     const getLastPlayedAt = (item: DemoItem) => user.getItemState(item).lastPlayedAt ?? 0;
     const videos = getItemsInScope(context, true)
         .filter(isVideo)
-        .flatMap(video =>
-            video.versions.filter(version => user.getItemState(version).positionMs > 0),
-        )
+        .flatMap(video => findVersionInProgress(video, user) ?? [])
         .flatMap(version => state.findLibraryItem(version.id) ?? [])
         .sort((first, second) => getLastPlayedAt(second) - getLastPlayedAt(first));
     // Jellyfin 12 also lists the series of an episode in progress, unless mediaTypes excludes it.
