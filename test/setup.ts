@@ -12,4 +12,10 @@ class RedirectingXmlHttpRequest extends NodeXmlHttpRequest {
 // With this global, axios uses the adapter that it uses on phones, which reports redirects.
 Object.assign(globalThis, { XMLHttpRequest: RedirectingXmlHttpRequest });
 
+// The library's own mock: the real provider waits for insets that only a native view reports.
+jest.mock(
+    'react-native-safe-area-context',
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
 afterEach(runCleanups);

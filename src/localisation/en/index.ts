@@ -5,12 +5,14 @@ import { detail } from './detail';
 import { dj } from './dj';
 import { errors } from './errors';
 import { home } from './home';
+import { launch } from './launch';
 import { library } from './library';
 import { music } from './music';
 import { musicLibrary } from './musicLibrary';
 import { nowPlaying } from './nowPlaying';
 import { onboarding } from './onboarding';
 import { player } from './player';
+import { privacy } from './privacy';
 import { search } from './search';
 import { servers } from './servers';
 import { settings } from './settings';
@@ -24,12 +26,14 @@ export const catalog = {
     dj,
     errors,
     home,
+    launch,
     library,
     music,
     musicLibrary,
     nowPlaying,
     onboarding,
     player,
+    privacy,
     search,
     servers,
     settings,

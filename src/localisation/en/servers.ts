@@ -1,1 +1,25 @@
-export const servers = {};
+export const servers = {
+    title: 'Servers',
+    add: 'Add server',
+    manage: 'Manage',
+    switch: 'Switch server',
+    signInAgain: 'Sign in again',
+    selectTitle: 'Choose a server',
+    chipLabel: 'Switch server. %{name}, %{status}',
+    kind: { plex: 'Plex', jellyfin: 'Jellyfin' },
+    status: {
+        online: 'Online',
+        offline: 'Offline',
+        unauthorized: 'Signed out',
+        testing: 'Testing…',
+    },
+    connectionType: { local: 'Local', remote: 'Remote', plexRelay: 'Plex relay' },
+    lastSeen: 'seen %{duration} ago',
+    offlineMessage: '%{name} can’t be reached.',
+    unreachableTitle: 'Can’t reach %{name}',
+    signedOutTitle: 'Signed out of %{name}',
+    signedOutMessage: 'Sign in to keep watching.',
+    unavailableTitle: 'Not available',
+    loadFailed: 'Couldn’t load this',
+    refreshFailed: 'Couldn’t refresh',
+};

@@ -1,1 +1,52 @@
-export const settings = {};
+export const settings = {
+    title: 'Settings',
+    active: 'Active',
+    switchToServer: 'Switch to this server',
+    remove: {
+        action: 'Remove server',
+        title: 'Remove %{name}?',
+        message:
+            'This deletes its sign-in, saved library, progress and queue from this phone. Nothing on the server is deleted.',
+        confirm: 'Remove',
+    },
+    addresses: {
+        title: 'Addresses',
+        subtitle:
+            'Foyer uses the local address at home, and the remote one when the local one doesn’t answer.',
+        local: 'Local address',
+        localPlaceholder: '192.168.1.20:8096',
+        remote: 'Remote address',
+        remotePlaceholder: 'https://jellyfin.example.com',
+        missing: 'Enter at least one address',
+        otherServer: 'This address belongs to a different server',
+        saved: 'Addresses saved',
+        saveUnverified: 'Save anyway',
+        discardTitle: 'Discard changes?',
+        discardMessage: 'The addresses that you typed have not been saved.',
+        discard: 'Discard',
+    },
+    playback: 'Playback',
+    quality: {
+        title: 'Remote video quality',
+        subtitle: 'Applies away from your home network',
+        original: 'Original',
+        noLimit: 'No limit',
+        dataUse: 'About %{size} an hour',
+    },
+    directPlay: {
+        title: 'Prefer direct play',
+        on: 'Transcode only when needed',
+        off: 'The server repackages every video',
+    },
+    music: 'Music',
+    dj: {
+        title: 'AI DJ',
+        on: 'Build playlists from a description',
+        off: 'Off. Its tab is hidden.',
+    },
+    thisPhone: 'This phone',
+    appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+    version: 'Foyer %{version}',
+    notice: 'Foyer is an independent third-party client, not affiliated with Plex or Jellyfin. No ads, no analytics, no tracking.',
+    licenses: 'Open-source licenses',
+};

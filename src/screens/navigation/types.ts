@@ -44,6 +44,7 @@ export type TabsParams = {
 
 export type RootStackParams = {
     Onboarding: undefined;
+    SelectServer: undefined;
     AddServer: undefined;
     /** `serverId` makes the screen "Sign in again" for that saved server. */
     AddJellyfin: { serverId: string } | undefined;

@@ -1,0 +1,80 @@
+.shell {
+    flex: 1;
+    display: flex;
+    justify-content: safe center;
+    gap: 48px;
+    padding: 16px 32px;
+    overflow: auto;
+    background: light-dark(#ececef, #28282c);
+    color: light-dark(#55555c, #b4b4bc);
+    font:
+        13px/20px Inter-Regular,
+        sans-serif;
+
+    main,
+    aside {
+        margin: auto 0;
+    }
+
+    aside {
+        flex: 0 0 420px;
+    }
+
+    iframe {
+        display: block;
+        width: 390px;
+        height: 844px;
+        border: 10px solid #000;
+        border-radius: 26px;
+    }
+
+    iframe.landscape {
+        width: 844px;
+        height: 390px;
+    }
+
+    h1,
+    h2,
+    strong,
+    code {
+        color: light-dark(#111, #fff);
+    }
+
+    h1,
+    h2,
+    strong {
+        font-family: Inter-SemiBold, sans-serif;
+        font-weight: normal;
+    }
+
+    h2 {
+        margin: 24px 0 8px;
+        font-size: 15px;
+    }
+
+    section {
+        display: flex;
+        align-items: center;
+        justify-content: space-between;
+        gap: 12px;
+        margin-bottom: 6px;
+        padding: 8px 12px;
+        border-radius: 12px;
+        background: light-dark(#fff, #1c1c1f);
+    }
+
+    code {
+        font-size: 12px;
+        user-select: all;
+    }
+
+    a {
+        margin-left: 8px;
+        color: light-dark(#d6194f, #ff5c86);
+        white-space: nowrap;
+    }
+
+    td {
+        padding: 1px 16px 1px 0;
+    }
+}

@@ -1,0 +1,3 @@
+import type { PrivacyPoint } from './PrivacyPoints';
+
+export const DJ_PRIVACY_POINTS: PrivacyPoint[] = [];

@@ -1,0 +1,99 @@
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { StatusDot } from '@/components/StatusDot';
+import { Text } from '@/components/Text';
+import type { ConnectionType, Server, ServerStatus } from '@/domain/server';
+import { t } from '@/localisation';
+import { joinParts } from '@/localisation/formatItem';
+import { selectConnectionType } from '@/store/connections';
+import { useAppSelector } from '@/store/hooks';
+import { selectActiveServerId } from '@/store/servers';
+import { SPACING } from '@/theme/layout';
+import { useReconnect } from './useReconnect';
+import { useServerReachability } from './useServerReachability';
+
+const StatusLine = styled.View`
+    flex-direction: row;
+    align-items: center;
+    gap: 6px;
+`;
+
+const StatusText = styled(Text)`
+    flex-shrink: 1;
+`;
+
+const Action = styled(Button)`
+    margin-right: ${SPACING.xs}px;
+`;
+
+function formatStatus(
+    status: ServerStatus | 'testing',
+    server: Server,
+    connectionType: ConnectionType | null,
+): string {
+    const label = t(`servers.status.${status}`);
+    if (status === 'online' && connectionType) {
+        return joinParts([label, t(`servers.connectionType.${connectionType}`)]);
+    }
+    if (status === 'offline' && server.lastReachableAt !== null) {
+        const duration = formatDistanceToNowStrict(server.lastReachableAt);
+        return joinParts([label, t('servers.lastSeen', { duration })]);
+    }
+    return label;
+}
+
+interface ServerRowProps {
+    server: Server;
+    onPress(): void;
+    onSignInAgain(): void;
+}
+
+export function ServerRow({ server, onPress, onSignInAgain }: ServerRowProps): ReactNode {
+    const isActive = useAppSelector(selectActiveServerId) === server.id;
+    const connectionType = useAppSelector(state => selectConnectionType(state, server.id));
+    const { isReconnecting, reconnect } = useReconnect(server.id);
+    const reachability = useServerReachability(server);
+    const status = isReconnecting ? 'testing' : reachability;
+    const account = joinParts([t(`servers.kind.${server.kind}`), server.userName]);
+    const statusText = formatStatus(status, server, connectionType);
+    const actions = {
+        online: null,
+        testing: null,
+        offline: { label: t('common.retry'), onPress: reconnect },
+        unauthorized: { label: t('servers.signInAgain'), onPress: onSignInAgain },
+    };
+    const action = actions[status];
+
+    return (
+        <ListRow
+            title={server.name}
+            subtitle={account}
+            aria-label={`${server.name}, ${account}, ${statusText}`}
+            aria-selected={isActive}
+            minHeight={80}
+            isActive={isActive}
+            leading={
+                <Avatar name={server.userName} size={42} color={isActive ? 'accent' : undefined} />
+            }
+            trailing={isActive && !action && <Icon icon={Check} color="accent" />}
+            action={action && <Action variant="secondary" size="small" {...action} />}
+            onPress={onPress}
+        >
+            <StatusLine>
+                <StatusDot status={status} />
+                <StatusText
+                    variant="footnote"
+                    color={status === 'unauthorized' ? 'warning' : 'textSecondary'}
+                >
+                    {statusText}
+                </StatusText>
+            </StatusLine>
+        </ListRow>
+    );
+}
