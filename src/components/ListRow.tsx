@@ -44,6 +44,8 @@ interface ListRowProps extends Omit<TouchableProps, 'disabled' | 'onPress'> {
     action?: ReactNode;
     titleColor?: ColorName;
     minHeight?: number;
+    /** Keeps one line each for the title and subtitle at large text sizes, for a fixed row height. */
+    isSingleLine?: boolean;
     isActive?: boolean;
     isDisabled?: boolean;
     onPress?(): void;
@@ -58,6 +60,7 @@ export function ListRow({
     action,
     titleColor,
     minHeight = subtitle ? 60 : 48,
+    isSingleLine = false,
     isActive = false,
     isDisabled = false,
     onPress,
@@ -66,7 +69,7 @@ export function ListRow({
     ...props
 }: ListRowProps): ReactNode {
     const [isPressed, setIsPressed] = useState(false);
-    const lineCount = useIsLargeText() ? 2 : 1;
+    const lineCount = useIsLargeText() && !isSingleLine ? 2 : 1;
     const enabledColor = titleColor ?? (isActive ? 'accent' : 'textPrimary');
 
     return (

@@ -4,10 +4,7 @@ export const detail = {
     resumeEpisode: 'Resume %{episode}',
     restart: 'Play from the beginning',
     restartEpisode: 'Play %{episode} from the beginning',
-    version: 'Version',
-    audio: 'Audio',
     noAudio: 'None',
-    subtitles: 'Subtitles',
     rating: 'Rated %{rating} out of 10',
     cast: 'Cast and Crew',
     director: 'Director',
@@ -34,6 +31,7 @@ export const detail = {
         title: 'No episodes yet',
         message: 'Episodes appear here once the server has them.',
     },
+    episodesUnavailable: 'These episodes aren’t saved on this phone.',
     noFile: {
         title: 'Nothing to play',
         message: 'The server has no video file for this title.',

@@ -1,5 +1,138 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Settings from 'lucide-react-native/icons/settings';
+import { useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import { BlurredArtwork } from '@/components/BlurredArtwork';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { LargeTitleBar } from '@/components/LargeTitleBar';
+import { Screen } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { t } from '@/localisation';
+import { continueWatchingQuery, nextUpQuery } from '@/store/api/home';
+import { librariesQuery } from '@/store/api/library';
+import { refetchServerQueries } from '@/store/api/refetchServerQueries';
+import { useServerQuery } from '@/store/api/useServerQuery';
+import { useAppDispatch } from '@/store/hooks';
+import type { ScreenProps } from '../navigation/types';
+import { useActiveServer, useIsOnline } from '../shared/servers/ActiveServerContext';
+import { QueryErrorBanner } from '../shared/servers/QueryErrorBanner';
+import { QueryErrorState } from '../shared/servers/QueryErrorState';
+import { ServerChip } from '../shared/servers/ServerChip';
+import { ServerStatusBanner } from '../shared/servers/ServerStatusBanner';
+import { useItemMenu } from '../shared/video-items/useItemMenu';
+import { VideoItemMenu } from '../shared/video-items/VideoItemMenu';
+import { CardRow } from './CardRow';
+import { getWideArtworkPath } from './ContinueWatchingCard';
+import { ContinueWatchingRow } from './ContinueWatchingRow';
+import { RecentlyAddedRow } from './RecentlyAddedRow';
+import { RowSkeleton } from './RowSkeleton';
+import { sectionStyles } from './Section';
 
-export function HomeScreen(): ReactNode {
-    return null;
+const GLOW_HEIGHT = 400;
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+    const dispatch = useAppDispatch();
+    const server = useActiveServer();
+    const isOnline = useIsOnline();
+    const libraries = useServerQuery(librariesQuery, undefined);
+    const continueWatching = useServerQuery(continueWatchingQuery, undefined);
+    const nextUp = useServerQuery(nextUpQuery, undefined);
+    const menu = useItemMenu();
+    const [isRefreshing, setIsRefreshing] = useState(false);
+    const scrollViewRef = useRef<ScrollView>(null);
+    useScrollToTop(scrollViewRef);
+
+    const errorKind = libraries.errorKind ?? continueWatching.errorKind ?? nextUp.errorKind;
+    const latestItem = continueWatching.data?.[0];
+    const glowPath = latestItem ? getWideArtworkPath(latestItem) : null;
+
+    function refetchAll(): Promise<void> {
+        return dispatch(refetchServerQueries(server.id));
+    }
+
+    async function handleRefresh(): Promise<void> {
+        setIsRefreshing(true);
+        await refetchAll();
+        setIsRefreshing(false);
+    }
+
+    function renderContent(): ReactNode {
+        if (libraries.errorKind && !libraries.data && !latestItem) {
+            return <QueryErrorState errorKind={libraries.errorKind} onRetry={refetchAll} />;
+        }
+        if (libraries.data?.length === 0) {
+            return (
+                <EmptyState
+                    icon={LibraryBig}
+                    title={t('home.noLibraries.title')}
+                    message={t('home.noLibraries.message', { server: server.name })}
+                    secondaryAction={{
+                        label: t('home.noLibraries.refresh'),
+                        isLoading: libraries.isFetching,
+                        onPress: refetchAll,
+                    }}
+                />
+            );
+        }
+        return (
+            <>
+                <ServerStatusBanner style={sectionStyles.banner} />
+                <QueryErrorBanner
+                    errorKind={errorKind}
+                    onRetry={refetchAll}
+                    style={sectionStyles.banner}
+                />
+                {continueWatching.isLoading && <RowSkeleton type="wide" />}
+                {continueWatching.data && (
+                    <ContinueWatchingRow items={continueWatching.data} onOpenMenu={menu.open} />
+                )}
+                {nextUp.isLoading && <RowSkeleton type="episode" />}
+                <CardRow
+                    title={t('home.nextUp')}
+                    items={nextUp.data ?? []}
+                    onOpenMenu={menu.open}
+                />
+                {libraries.isLoading && <RowSkeleton type="movie" />}
+                {libraries.data?.map(library => (
+                    <RecentlyAddedRow
+                        key={library.id}
+                        library={library}
+                        isErrorHidden={!isOnline || errorKind !== null}
+                        onOpenMenu={menu.open}
+                    />
+                ))}
+            </>
+        );
+    }
+
+    const actions = (
+        <>
+            <ServerChip isOnGlow={glowPath !== null} />
+            <IconButton
+                icon={Settings}
+                label={t('home.settings')}
+                variant={glowPath === null ? 'surface' : 'glow'}
+                onPress={() => navigation.navigate('Settings')}
+            />
+        </>
+    );
+
+    return (
+        <Screen
+            header={<LargeTitleBar title={t('home.title')} actions={actions} />}
+            background={<BlurredArtwork path={glowPath} height={GLOW_HEIGHT} />}
+        >
+            <ScreenScrollView
+                ref={scrollViewRef}
+                testID="home"
+                isRefreshing={isRefreshing}
+                onRefresh={handleRefresh}
+            >
+                {renderContent()}
+            </ScreenScrollView>
+            <VideoItemMenu menu={menu} />
+        </Screen>
+    );
 }

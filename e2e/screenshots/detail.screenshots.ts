@@ -1,0 +1,93 @@
+import { expect, type Page } from '@playwright/test';
+import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
+import { openApp, press, signInToJellyfin } from '../fixtures';
+import { test } from './fixtures';
+
+async function openCard(page: Page, { title }: { title: string }): Promise<void> {
+    await press(page, new RegExp(`^${title}, `));
+}
+
+async function waitForButton(page: Page, name: RegExp): Promise<void> {
+    await expect(page.getByRole('button', { name }).first()).toBeVisible();
+}
+
+test.beforeEach(async ({ page, jellyfin }) => {
+    await openApp(page);
+    await signInToJellyfin(page, jellyfin);
+});
+
+test('movies', async ({ page, capture }) => {
+    await openCard(page, DEMO_ITEMS.inProgressMovie);
+    await waitForButton(page, /^Version/);
+    await capture('detail-movie');
+    await press(page, 'Back');
+
+    await openCard(page, DEMO_ITEMS.multiVersionMovie);
+    await press(page, /^Version/);
+    await capture('detail-version-picker');
+    await press(page, 'Close');
+    await press(page, 'Mark as watched');
+    await waitForButton(page, /^Mark as unwatched/);
+    await capture('detail-movie-watched');
+    await press(page, 'Back');
+
+    await openCard(page, DEMO_ITEMS.longTitleMovie);
+    await waitForButton(page, /^Version/);
+    await capture('detail-long-title');
+    await press(page, 'Back');
+
+    await openCard(page, DEMO_ITEMS.movieWithoutArtwork);
+    await waitForButton(page, /^Version/);
+    await capture('detail-without-artwork');
+});
+
+test('an episode and its show', async ({ page, capture }) => {
+    await openCard(page, DEMO_ITEMS.multiTrackShow);
+    await waitForButton(page, /^More in Season 1/);
+    await capture('detail-episode');
+    await press(page, /^Subtitles/);
+    await capture('detail-subtitle-picker');
+    await press(page, 'Close');
+
+    await page.getByRole('link', { name: DEMO_ITEMS.multiTrackShow.title }).click();
+    await waitForButton(page, /^Episode 1/);
+    await capture('detail-show');
+    await press(page, 'More');
+    await capture('detail-show-menu');
+    await press(page, 'Close');
+    await press(page, 'Mark as watched');
+    await capture('detail-show-mark-watched');
+    await press(page, 'Cancel');
+
+    await page.mouse.move(160, 300);
+    await page.mouse.wheel(0, 460);
+    await capture('detail-show-scrolled');
+});
+
+test('loading, missing and offline', async ({ page, jellyfin, capture }) => {
+    const getItemPath = (item: Parameters<typeof jellyfin.getItemId>[0]) =>
+        new RegExp(`/Items/${jellyfin.getItemId(item)}$`);
+    await openCard(page, DEMO_ITEMS.inProgressMovie);
+    await waitForButton(page, /^Version/);
+    await press(page, 'Back');
+
+    jellyfin.setFault({ type: 'timeout', path: getItemPath(DEMO_ITEMS.hevcMovie) });
+    await openCard(page, DEMO_ITEMS.hevcMovie);
+    await capture('detail-loading');
+    await press(page, 'Back');
+
+    jellyfin.setFault({
+        type: 'status',
+        status: 404,
+        path: getItemPath(DEMO_ITEMS.directPlayMovie),
+    });
+    await openCard(page, DEMO_ITEMS.directPlayMovie);
+    await waitForButton(page, /^Retry/);
+    await capture('detail-missing');
+
+    jellyfin.setFault({ type: 'offline' });
+    await page.reload();
+    await openCard(page, DEMO_ITEMS.inProgressMovie);
+    await waitForButton(page, /^Retry/);
+    await capture('detail-offline');
+});

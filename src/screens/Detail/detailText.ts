@@ -1,0 +1,74 @@
+import type { CastMember, Episode, ItemDetail } from '@/domain/items';
+import { isInProgress } from '@/domain/progress';
+import { t } from '@/localisation';
+import { formatRuntime, formatTimeLeft } from '@/localisation/formatDuration';
+import { formatEpisodeCode, joinParts } from '@/localisation/formatItem';
+import { formatCount } from '@/localisation/formatNumber';
+
+const MAX_GENRE_COUNT = 2;
+const MAX_ACTOR_COUNT = 20;
+
+function formatKnownRuntime(durationMs: number): string | null {
+    return durationMs > 0 ? formatRuntime(durationMs) : null;
+}
+
+/** The line under the title, for example "2020 · 1 h 54 min · Adventure, Drama". */
+export function formatFacts({ item, genres }: ItemDetail): string {
+    const genreList = genres.slice(0, MAX_GENRE_COUNT).join(', ');
+    switch (item.type) {
+        case 'movie':
+            return joinParts([item.year, formatKnownRuntime(item.progress.durationMs), genreList]);
+        case 'show':
+            return joinParts([
+                item.year,
+                item.seasonCount && formatCount('season', item.seasonCount),
+                genreList,
+            ]);
+        case 'episode':
+            return joinParts([
+                formatEpisodeCode(item),
+                formatKnownRuntime(item.progress.durationMs),
+            ]);
+        default:
+            return joinParts([item.year, genreList]);
+    }
+}
+
+export function formatEpisodeNumber({ episodeNumber }: Episode): string {
+    return episodeNumber === null ? '' : t('detail.episodeNumber', { number: episodeNumber });
+}
+
+/** For example "17 min left" or "44 min · Watched". */
+export function formatEpisodeStatus({ progress }: Episode): string {
+    if (isInProgress(progress)) {
+        return formatTimeLeft(progress);
+    }
+    return joinParts([
+        formatKnownRuntime(progress.durationMs),
+        progress.isWatched && t('common.watched'),
+    ]);
+}
+
+/** Names an episode on a button: by its code, or by its title when it has no number. */
+export function formatEpisodeReference(episode: Episode): string {
+    return episode.episodeNumber === null ? episode.title : formatEpisodeCode(episode);
+}
+
+export function formatSeasonHeading({ seasonNumber }: Episode): string {
+    if (seasonNumber === null) {
+        return t('detail.moreEpisodes');
+    }
+    const season =
+        seasonNumber === 0 ? t('detail.specials') : t('detail.season', { number: seasonNumber });
+    return t('detail.moreInSeason', { season });
+}
+
+/** The leading actors, then the directors. */
+export function getPeople({ cast, directors }: ItemDetail): CastMember[] {
+    const directorEntries = directors.map(name => ({
+        name,
+        role: t('detail.director'),
+        photoPath: null,
+    }));
+    return [...cast.slice(0, MAX_ACTOR_COUNT), ...directorEntries];
+}

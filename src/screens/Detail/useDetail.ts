@@ -1,0 +1,41 @@
+import { useCallback } from 'react';
+import type { ItemDetail, MediaItem } from '@/domain/items';
+import { detailQuery } from '@/store/api/detail';
+import { useServerQuery, type ServerQueryResult } from '@/store/api/useServerQuery';
+import type { OfflineCache } from '@/store/offline-cache/createOfflineCache';
+import { readCachedItems } from '@/store/offline-cache/readCachedItems';
+import { useOfflineData } from '../shared/useOfflineData';
+
+function createPartialDetail(item: MediaItem): ItemDetail {
+    return {
+        item,
+        overview: item.type === 'episode' ? item.overview : null,
+        genres: [],
+        contentRating: null,
+        communityRating: null,
+        logoPath: null,
+        directors: [],
+        cast: [],
+        versions: [],
+    };
+}
+
+/** Offline, an item that was never opened shows what a stored list says of it. */
+export function useDetail(
+    itemId: string,
+): Pick<ServerQueryResult<ItemDetail>, 'data' | 'errorKind' | 'refetch'> {
+    const { data, errorKind, refetch } = useServerQuery(detailQuery, itemId);
+    const hasDetail = data !== undefined;
+
+    const readPartialDetail = useCallback(
+        async (cache: OfflineCache, serverId: string) => {
+            const items = hasDetail ? [] : await readCachedItems(cache, serverId);
+            const item = items.find(({ id }) => id === itemId);
+            return item && createPartialDetail(item);
+        },
+        [hasDetail, itemId],
+    );
+    const partialDetail = useOfflineData(readPartialDetail);
+
+    return { data: data ?? partialDetail ?? undefined, errorKind, refetch };
+}
