@@ -37,4 +37,7 @@ async function checkBundles(): Promise<void> {
     }
 }
 
-void checkBundles();
+checkBundles().catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+});
