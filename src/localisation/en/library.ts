@@ -1,10 +1,11 @@
 export const library = {
-    title: 'Library',
     index: 'Jump to letter',
+    offlineMessage: 'Showing your saved library.',
     pageFailed: 'Couldn’t load more',
     savedCount: '%{value} saved',
     picker: {
         title: 'Libraries',
+        types: { movie: 'Movies', show: 'Shows', mixed: 'Movies and shows', music: 'Music' },
     },
     options: {
         title: 'Sort and filter',

@@ -1,1 +1,36 @@
-export const search = {};
+export const search = {
+    fieldLabel: 'Search %{serverName}',
+    tooLong: 'Search for %{maxLength} characters or fewer.',
+    offlineMessage: 'Searching your saved library.',
+    queueTitle: 'Search results',
+    all: 'All',
+    seeAll: 'See all',
+    seeAllLabel: 'See all %{group}',
+    groups: {
+        movie: 'Movies',
+        show: 'Shows',
+        episode: 'Episodes',
+        artist: 'Artists',
+        album: 'Albums',
+        track: 'Tracks',
+    },
+    partialFailure: 'Some results are missing',
+    intro: {
+        title: 'Find something to play',
+        message: 'Search movies, shows, episodes, artists, albums and tracks.',
+    },
+    recent: {
+        title: 'Recent',
+        clear: 'Clear',
+        clearLabel: 'Clear recent searches',
+        removeLabel: 'Remove %{text}',
+    },
+    noMatches: {
+        title: 'No matches on this server',
+        message: 'Check the spelling or try another server.',
+        offlineTitle: 'No matches in your saved library',
+        offlineMessage: 'Only what you’ve browsed can be found until the server is back.',
+        groupTitle: 'No matches in %{group}',
+        showAll: 'Show all results',
+    },
+};

@@ -1,4 +1,4 @@
-import type { MediaItem } from '@/domain/items';
+import type { MediaItem, Track } from '@/domain/items';
 import type { Genre, Library, ListQuery, Page, PageRange } from '@/domain/library';
 import { defineServerQuery } from './defineServerQuery';
 
@@ -16,7 +16,7 @@ export const librariesQuery = defineServerQuery<undefined, Library[]>({
 export const libraryPageQuery = defineServerQuery<LibraryPageArgs, Page<MediaItem>>({
     name: 'libraryPage',
     isStored: true,
-    tags: ['Progress'],
+    tags: ['Progress', 'Favorites'],
     fetchData: (client, { listQuery, range }) => client.library.getItems(listQuery, range),
 });
 
@@ -35,4 +35,11 @@ export const genresQuery = defineServerQuery<Library, Genre[]>({
     name: 'genres',
     isStored: true,
     fetchData: (client, library) => client.library.getGenres(library),
+});
+
+export const tracksQuery = defineServerQuery<string[], Track[]>({
+    name: 'tracks',
+    isStored: false,
+    tags: ['Favorites'],
+    fetchData: (client, trackIds) => client.music.getTracks(trackIds),
 });

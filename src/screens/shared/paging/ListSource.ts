@@ -11,6 +11,8 @@ export interface ListSource<Item> {
     getItem(index: number): Item | null | undefined;
     /** The failure of a page near the viewport that has nothing to show. */
     errorKind: MediaServerErrorKind | null;
+    /** The failure of a page near the viewport that still shows an earlier response. */
+    refreshErrorKind: MediaServerErrorKind | null;
     /** Requests the pages near the viewport again. Never rejects. */
     refetch(): Promise<unknown>;
     setVisibleRange(range: IndexRange): void;
@@ -23,6 +25,7 @@ export function createArraySource<Item>(key: string, items: Item[] | undefined):
         totalCount: items?.length ?? null,
         getItem: index => items?.[index],
         errorKind: null,
+        refreshErrorKind: null,
         refetch: () => Promise.resolve(),
         setVisibleRange: () => undefined,
     };

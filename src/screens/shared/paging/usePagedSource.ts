@@ -115,12 +115,13 @@ export function usePagedSource<Args, Item>(
     const refetch = () => Promise.all(slots.map(slot => slot.refetch()));
     useRefetchOnConflict(loadedPages, refetch);
 
-    const failedSlot = slots.find(slot => slot.errorKind !== null && slot.data === undefined);
+    const failedSlots = slots.filter(slot => slot.errorKind !== null);
     return {
         key,
         totalCount,
         getItem,
-        errorKind: failedSlot?.errorKind ?? null,
+        errorKind: failedSlots.find(slot => slot.data === undefined)?.errorKind ?? null,
+        refreshErrorKind: failedSlots.find(slot => slot.data !== undefined)?.errorKind ?? null,
         refetch,
         setVisibleRange,
     };

@@ -1,0 +1,95 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { SEARCH_GROUPS, type MediaItem, type SearchGroup } from '@/domain/items';
+import type { SearchClient } from '@/media-servers/MediaServerClient';
+import { MediaServerError } from '@/media-servers/MediaServerError';
+import { createMovie } from '../../../test/factories';
+import { useServerSearch } from './useServerSearch';
+
+type GroupResponse = MediaItem[] | Promise<never>;
+
+interface PendingSearch {
+    signal: AbortSignal;
+    resolvers: Map<SearchGroup, (response: GroupResponse) => void>;
+}
+
+const OLD_MOVIES = [createMovie({ title: 'Old' })];
+const NEW_MOVIES = [createMovie({ title: 'New' })];
+
+function renderSearch() {
+    const searches: PendingSearch[] = [];
+    const client: SearchClient = {
+        findItems(_text, signal) {
+            const resolvers: PendingSearch['resolvers'] = new Map();
+            const defer = (group: SearchGroup) =>
+                new Promise<MediaItem[]>(resolve => resolvers.set(group, resolve));
+            searches.push({ signal, resolvers });
+            return {
+                movie: defer('movie'),
+                show: defer('show'),
+                episode: defer('episode'),
+                artist: defer('artist'),
+                album: defer('album'),
+                track: defer('track'),
+            };
+        },
+    };
+    const respond = (
+        searchIndex: number,
+        group: SearchGroup,
+        createResponse: () => GroupResponse,
+    ) => act(async () => searches[searchIndex]!.resolvers.get(group)!(createResponse()));
+    return {
+        searches,
+        respond,
+        ...renderHook((text: string) => useServerSearch(client, text), { initialProps: 'old' }),
+    };
+}
+
+it('shows a group while the others are pending', async () => {
+    const { result, respond } = renderSearch();
+
+    await respond(0, 'movie', () => OLD_MOVIES);
+
+    expect(result.current.itemsByGroup.get('movie')).toEqual(OLD_MOVIES);
+    expect(result.current.isLoading).toBe(true);
+});
+
+it('stops loading when every group has settled', async () => {
+    const { result, respond } = renderSearch();
+
+    for (const group of SEARCH_GROUPS) {
+        await respond(0, group, () => []);
+    }
+
+    expect(result.current.isLoading).toBe(false);
+});
+
+it('cancels a superseded search', () => {
+    const { searches, rerender } = renderSearch();
+
+    rerender('new');
+
+    expect(searches.map(search => search.signal.aborted)).toEqual([true, false]);
+});
+
+it('ignores a superseded response that arrives last', async () => {
+    const { result, rerender, respond } = renderSearch();
+    rerender('new');
+
+    await respond(1, 'movie', () => NEW_MOVIES);
+    await respond(0, 'movie', () => OLD_MOVIES);
+
+    expect(result.current.itemsByGroup.get('movie')).toEqual(NEW_MOVIES);
+});
+
+it('keeps the other groups when one fails', async () => {
+    const { result, respond } = renderSearch();
+
+    await respond(0, 'movie', () => OLD_MOVIES);
+    await respond(0, 'track', () =>
+        Promise.reject(new MediaServerError('serverError', 'Status 500')),
+    );
+
+    expect(result.current.errorKind).toBe('serverError');
+    expect(result.current.itemsByGroup.get('movie')).toEqual(OLD_MOVIES);
+});

@@ -1,0 +1,123 @@
+import Fuse from 'fuse.js';
+import { SEARCH_GROUPS, type MediaItem, type SearchGroup } from '@/domain/items';
+import { foldText } from '@/utility/foldText';
+
+/** fuse.js compares the query with every item that it gets, so it gets only the prefilter's best. */
+const MAX_CANDIDATE_COUNT = 200;
+const GROUP_CANDIDATE_COUNT = Math.floor(MAX_CANDIDATE_COUNT / SEARCH_GROUPS.length);
+const GROUP_RESULT_COUNT = 20;
+/** The share of the query's characters that may be wrong: one typo from four characters on. */
+const TYPO_THRESHOLD = 0.3;
+const INDEXING_BATCH_SIZE = 1_000;
+const WORD_SEPARATORS = /[\s,.:;!?"()[\]/-]+/g;
+/** Thai, Japanese and Chinese have no spaces, so each of their characters counts as a word. */
+const UNSPACED_CHARACTERS = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
+
+interface IndexEntry {
+    item: MediaItem;
+    /** The normalized title and artist. */
+    text: string;
+}
+
+interface GroupIndex {
+    /** Shortest text first. */
+    entries: IndexEntry[];
+    entryIndexesByTrigram: Map<string, number[]>;
+}
+
+export type SearchIndex = GroupIndex[];
+
+function normalizeText(text: string): string {
+    const words = foldText(text).replaceAll("'", '').replace(UNSPACED_CHARACTERS, ' $& ');
+    return words.replace(WORD_SEPARATORS, ' ').trim();
+}
+
+/** The padding gives the start and the end of the text a trigram, like those of any other word. */
+function getTrigrams(text: string): Set<string> {
+    const paddedText = ` ${text} `;
+    const trigrams = new Set<string>();
+    for (let index = 0; index < text.length; index += 1) {
+        trigrams.add(paddedText.slice(index, index + 3));
+    }
+    return trigrams;
+}
+
+function createEntry(item: MediaItem): IndexEntry {
+    const artistName = 'artistName' in item ? item.artistName : null;
+    return { item, text: normalizeText(`${item.title} ${artistName ?? ''}`) };
+}
+
+function yieldToEventLoop(): Promise<void> {
+    return new Promise(resolve => setTimeout(resolve, 0));
+}
+
+async function createGroupIndex(items: MediaItem[]): Promise<GroupIndex> {
+    const entries = items
+        .map(createEntry)
+        .sort((first, second) => first.text.length - second.text.length);
+    const entryIndexesByTrigram = new Map<string, number[]>();
+    for (const [entryIndex, { text }] of entries.entries()) {
+        for (const trigram of getTrigrams(text)) {
+            const entryIndexes = entryIndexesByTrigram.get(trigram);
+            if (entryIndexes) {
+                entryIndexes.push(entryIndex);
+            } else {
+                entryIndexesByTrigram.set(trigram, [entryIndex]);
+            }
+        }
+        if ((entryIndex + 1) % INDEXING_BATCH_SIZE === 0) {
+            await yieldToEventLoop();
+        }
+    }
+    return { entries, entryIndexesByTrigram };
+}
+
+/** Works in batches, because indexing a full cache at once would block input for over a second. */
+export function createSearchIndex(items: MediaItem[]): Promise<SearchIndex> {
+    return Promise.all(
+        SEARCH_GROUPS.map(group => createGroupIndex(items.filter(item => item.type === group))),
+    );
+}
+
+/** The entries that share the most trigrams with the query. A typo changes at most four of them. */
+function selectCandidates(
+    { entries, entryIndexesByTrigram }: GroupIndex,
+    trigrams: Set<string>,
+): IndexEntry[] {
+    const matchCounts = new Uint16Array(entries.length);
+    for (const trigram of trigrams) {
+        for (const entryIndex of entryIndexesByTrigram.get(trigram) ?? []) {
+            matchCounts[entryIndex] = (matchCounts[entryIndex] ?? 0) + 1;
+        }
+    }
+
+    const candidateIndexes: number[] = [];
+    for (let matchCount = trigrams.size; matchCount > 0; matchCount -= 1) {
+        let entryIndex = matchCounts.indexOf(matchCount);
+        while (entryIndex !== -1 && candidateIndexes.length < GROUP_CANDIDATE_COUNT) {
+            candidateIndexes.push(entryIndex);
+            entryIndex = matchCounts.indexOf(matchCount, entryIndex + 1);
+        }
+    }
+    return candidateIndexes.flatMap(entryIndex => entries[entryIndex] ?? []);
+}
+
+/** Returns the best matches first, at most 20 per group. Near matches appear only without exact ones. */
+export function findIndexedItems(index: SearchIndex, text: string): Map<SearchGroup, MediaItem[]> {
+    const query = normalizeText(text);
+    const trigrams = getTrigrams(query);
+    const candidates = index.flatMap(groupIndex => selectCandidates(groupIndex, trigrams));
+    const exactMatches = candidates.filter(candidate => candidate.text.includes(query));
+    const fuse = new Fuse(exactMatches.length > 0 ? exactMatches : candidates, {
+        keys: ['text'],
+        threshold: TYPO_THRESHOLD,
+        ignoreLocation: true,
+    });
+    const items = fuse.search(query).map(result => result.item.item);
+    return new Map(
+        SEARCH_GROUPS.map(group => [
+            group,
+            items.filter(item => item.type === group).slice(0, GROUP_RESULT_COUNT),
+        ]),
+    );
+}
