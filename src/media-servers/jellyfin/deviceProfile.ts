@@ -8,8 +8,11 @@ import type { HdrFormat } from '@/domain/mediaVersion';
 import type { PlaybackDecision } from '@/domain/playback';
 import { selectHlsCodecs } from '../hlsCodecs';
 
-/** Stands for "no limit": Jellyfin applies 8 Mbit/s to a request that names none. */
-export const UNLIMITED_BITRATE = 400_000_000;
+/**
+ * Stands for "no limit": Jellyfin applies 8 Mbit/s to a request that names none. A higher value
+ * overflows the server's 32-bit arithmetic for a video with a low frame rate.
+ */
+export const UNLIMITED_BITRATE = 200_000_000;
 
 export const CONVERTED_AUDIO_CODEC = 'aac';
 const TRANSCODED_VIDEO_CODEC = 'h264';

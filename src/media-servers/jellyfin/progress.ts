@@ -9,7 +9,7 @@ import type { DelayedProgress, ProgressClient, ProgressReport } from '../MediaSe
 import { getErrorKind } from '../MediaServerError';
 import { readNumber, readRecord } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
-import { requestItemWithProgress } from './detail';
+import type { ItemReader } from './createItemReader';
 import { mapProgress } from './mapItem';
 import { formatPath } from './requestItems';
 import { hasProgressPerVersion, readServerVersion } from './serverVersion';
@@ -114,9 +114,12 @@ async function saveDelayedProgress(
     }
 }
 
-export function createProgressClient(connection: ServerConnection): ProgressClient {
+export function createProgressClient(
+    connection: ServerConnection,
+    readItem: ItemReader,
+): ProgressClient {
     return {
-        getProgress: async itemId => mapProgress(await requestItemWithProgress(connection, itemId)),
+        getProgress: async itemId => mapProgress(await readItem(itemId)),
         async sendReport(report) {
             await sendReport(connection, report);
             return { terminationMessage: null };

@@ -8,7 +8,7 @@ import type { RequestOptions } from '../sendRequest';
 import type { ServerConnection } from '../ServerConnection';
 import { mapItem } from './mapItem';
 
-export type ItemOfType<Type extends MediaItem['type']> = Extract<MediaItem, { type: Type }>;
+type ItemOfType<Type extends MediaItem['type']> = Extract<MediaItem, { type: Type }>;
 
 export const LIST_FIELDS = 'DateCreated,SortName';
 

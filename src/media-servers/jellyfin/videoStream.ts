@@ -29,7 +29,7 @@ function getSubtitleDelivery({ subtitleTrack }: VideoStreamRequest): SubtitleDel
     return subtitleTrack.isBitmap ? 'burnedIn' : 'text';
 }
 
-export function createPlaybackInfoBody(request: VideoStreamRequest): PlaybackInfoDto {
+function createPlaybackInfoBody(request: VideoStreamRequest): PlaybackInfoDto {
     const { version, audioTrack, subtitleTrack, decision, capabilities, maxBitrateKbps } = request;
     return {
         // Jellyfin ignores both stream indexes without this id.
