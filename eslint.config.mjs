@@ -81,6 +81,12 @@ const PHONE_RUNTIME_RULES = {
             message: HERMES_MESSAGE,
         },
         { object: 'AbortSignal', message: HERMES_MESSAGE },
+        {
+            object: 'FastImage',
+            property: 'preload',
+            message: 'iOS sends its headers to every later host.',
+        },
+        { property: 'isInternetReachable', message: 'Always false on iOS; read isConnected.' },
     ],
     'no-restricted-syntax': [
         'error',
@@ -88,6 +94,21 @@ const PHONE_RUNTIME_RULES = {
         {
             selector: "Property[key.name='notation'][value.value='compact']",
             message: HERMES_MESSAGE,
+        },
+        {
+            selector:
+                'Property[key.name=/^font(Weight|Style)$/], TemplateElement[value.raw=/font-(weight|style):/]',
+            message:
+                'Android then ignores the bundled font; select the font file in typography.ts.',
+        },
+        {
+            selector: "Property[key.name='maxRedirects']",
+            message: 'Phones always follow redirects; check finalUrl.',
+        },
+        {
+            selector:
+                'ImportSpecifier[imported.name=/^(getUniqueId|getAndroidId|getInstallReferrer)/]',
+            message: 'Foyer reads no device identifier.',
         },
         {
             selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
@@ -142,6 +163,19 @@ export default defineConfig(
     {
         files: ['src/platform/native/**/*.{ts,tsx}'],
         rules: { 'no-restricted-imports': ['error', { paths: ROOT_IMPORTS }] },
+    },
+    {
+        files: ['src/playback/music/**/*.ts'],
+        ignores: TEST_FILES,
+        rules: {
+            'no-restricted-globals': [
+                ...PHONE_RUNTIME_RULES['no-restricted-globals'],
+                ...['setTimeout', 'setInterval', 'requestAnimationFrame'].map(name => ({
+                    name,
+                    message: 'Android stops timers in the background; use player events.',
+                })),
+            ],
+        },
     },
     {
         files: TEST_FILES,

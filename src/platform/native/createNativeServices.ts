@@ -9,6 +9,7 @@ import { createMediaSession } from './audio/createMediaSession';
 import { getDeviceCapabilities } from './capabilities/getDeviceCapabilities';
 import { createVideoComponent } from './components/createVideoComponent';
 import { NativeBlurView } from './components/NativeBlurView';
+import { NativeImage } from './components/NativeImage';
 import { NativeWebView } from './components/NativeWebView';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createNetwork } from './createNetwork';
@@ -34,7 +35,7 @@ export function createNativeServices(): PlatformServices {
         },
         AudioHost: createAudioHost(audioPlayer),
         Video: createVideoComponent(mediaSession),
-        Image: FastImage,
+        Image: NativeImage,
         WebView: NativeWebView,
         BlurView: NativeBlurView,
     };
