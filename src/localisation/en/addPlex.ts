@@ -2,7 +2,7 @@ export const addPlex = {
     title: 'Add Plex',
     signInAgain: 'Sign in again',
     signingIn: 'Signing in…',
-    useAnotherAccount: 'Use another account',
+    switchAccount: 'Switch account',
     errors: {
         title: 'Couldn’t sign in',
         unreachable: 'Can’t reach Plex. Check that this phone is connected to the internet.',
@@ -29,7 +29,7 @@ export const addPlex = {
         title: 'Who’s watching?',
         subtitle: 'Choose your profile in this Plex Home.',
         protectedUser: '%{name}, PIN required',
-        otherAccountTitle: 'That’s another account',
+        otherAccountTitle: 'Wrong Plex account',
         otherAccount:
             'You signed in as %{signedInName}. Sign in as %{name} to use %{serverName} again.',
     },

@@ -1,5 +1,6 @@
 import UserX from 'lucide-react-native/icons/user-x';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { BackHandler } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { FormScreen } from '@/components/FormScreen';
 import { t } from '@/localisation';
@@ -23,6 +24,15 @@ function UserChoice({ account, title, ...stepProps }: UserChoiceProps): ReactNod
     const { user, homeUsers } = account;
     const [selectedUser, setSelectedUser] = useState<PlexUser | null>(null);
 
+    // Android's Back returns to the users, like the back button, and so keeps the approval.
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            setSelectedUser(null);
+            return selectedUser !== null;
+        });
+        return () => subscription.remove();
+    }, [selectedUser]);
+
     if (savedServer ? savedServer.userId === user.id : homeUsers.length === 0) {
         return <ServerStep {...stepProps} user={user} />;
     }
@@ -33,7 +43,7 @@ function UserChoice({ account, title, ...stepProps }: UserChoiceProps): ReactNod
         return (
             <HomeUserStep
                 {...stepProps}
-                signedInUser={user}
+                accountToken={user.accountToken}
                 homeUser={homeUser}
                 onBack={leaveUser}
             />
@@ -52,7 +62,7 @@ function UserChoice({ account, title, ...stepProps }: UserChoiceProps): ReactNod
                     icon={UserX}
                     title={t('addPlex.users.otherAccountTitle')}
                     message={t('addPlex.users.otherAccount', names)}
-                    primaryAction={{ label: t('addPlex.useAnotherAccount'), onPress: onRestart }}
+                    primaryAction={{ label: t('addPlex.switchAccount'), onPress: onRestart }}
                 />
             </FormScreen>
         );

@@ -71,7 +71,7 @@ export function ApprovalStep({ context, title, onApproved, onBack }: ApprovalSte
         <>
             <FormScreen
                 title={title}
-                subtitle={t('addPlex.code.subtitle')}
+                subtitle={codeState.status === 'failed' ? undefined : t('addPlex.code.subtitle')}
                 onBack={onBack}
                 footer={footer}
             >

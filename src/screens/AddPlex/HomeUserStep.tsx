@@ -14,53 +14,21 @@ import type { StepProps } from './StepProps';
 import { useAsyncResult } from './useAsyncResult';
 
 interface HomeUserStepProps extends StepProps {
-    signedInUser: SignedInUser;
+    /** The token that approved the sign-in. It is exchanged for `homeUser`'s own. */
+    accountToken: string;
     homeUser: PlexUser;
 }
 
-/** Exchanges the token that approved the sign-in for the selected user's own, with a PIN if needed. */
-export function HomeUserStep({
-    signedInUser,
-    homeUser,
-    ...stepProps
-}: HomeUserStepProps): ReactNode {
+function SwitchWithPin({ accountToken, homeUser, ...stepProps }: HomeUserStepProps): ReactNode {
     const { context, onBack, onRestart } = stepProps;
-    const [verifiedUser, setVerifiedUser] = useState<SignedInUser | null>(null);
-    const switchUser = useCallback(
-        (pin: string | null) =>
-            switchHomeUser(context, signedInUser.accountToken, homeUser.id, pin),
-        [context, signedInUser, homeUser],
-    );
-    const [result, retry] = useAsyncResult(
-        useCallback(
-            async () => (homeUser.isPinProtected ? null : switchUser(null)),
-            [homeUser, switchUser],
-        ),
-    );
+    const [user, setUser] = useState<SignedInUser | null>(null);
 
     async function verifyPin(pin: string): Promise<boolean> {
-        const user = await switchUser(pin);
-        setVerifiedUser(user);
-        return user !== null;
+        const switchedUser = await switchHomeUser(context, accountToken, homeUser.id, pin);
+        setUser(switchedUser);
+        return switchedUser !== null;
     }
 
-    if (result.status !== 'loaded') {
-        return (
-            <FormScreen title={homeUser.name} onBack={onBack}>
-                {result.status === 'failed' ? (
-                    <AccountErrorState
-                        errorKind={result.errorKind}
-                        onRetry={retry}
-                        onRestart={onRestart}
-                    />
-                ) : (
-                    <LoadingState text={t('addPlex.signingIn')} />
-                )}
-            </FormScreen>
-        );
-    }
-
-    const user = result.value ?? verifiedUser;
     if (user) {
         return <ServerStep {...stepProps} user={user} />;
     }
@@ -72,5 +40,46 @@ export function HomeUserStep({
         >
             <HomePinForm verifyPin={verifyPin} onSignInAgain={onRestart} />
         </FormScreen>
+    );
+}
+
+function SwitchWithoutPin(props: HomeUserStepProps): ReactNode {
+    const { accountToken, homeUser, ...stepProps } = props;
+    const { context, onBack, onRestart } = stepProps;
+    const [result, retry] = useAsyncResult(
+        useCallback(
+            () => switchHomeUser(context, accountToken, homeUser.id, null),
+            [context, accountToken, homeUser.id],
+        ),
+    );
+
+    if (result.status === 'loaded') {
+        // The user can have set a PIN since the list was loaded.
+        return result.value ? (
+            <ServerStep {...stepProps} user={result.value} />
+        ) : (
+            <SwitchWithPin {...props} />
+        );
+    }
+    return (
+        <FormScreen title={homeUser.name} onBack={onBack}>
+            {result.status === 'failed' ? (
+                <AccountErrorState
+                    errorKind={result.errorKind}
+                    onRetry={retry}
+                    onRestart={onRestart}
+                />
+            ) : (
+                <LoadingState text={t('addPlex.signingIn')} />
+            )}
+        </FormScreen>
+    );
+}
+
+export function HomeUserStep(props: HomeUserStepProps): ReactNode {
+    return props.homeUser.isPinProtected ? (
+        <SwitchWithPin {...props} />
+    ) : (
+        <SwitchWithoutPin {...props} />
     );
 }

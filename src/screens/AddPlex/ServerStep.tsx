@@ -54,7 +54,7 @@ export function ServerStep(props: StepProps & { user: SignedInUser }): ReactNode
                             : t('addPlex.servers.empty')
                     }
                     primaryAction={{ label: t('common.retry'), onPress: reload }}
-                    secondaryAction={{ label: t('addPlex.useAnotherAccount'), onPress: onRestart }}
+                    secondaryAction={{ label: t('addPlex.switchAccount'), onPress: onRestart }}
                 />
             )}
         </FormScreen>
