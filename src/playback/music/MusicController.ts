@@ -63,6 +63,8 @@ export interface MusicState {
     /** `buffering` is playback that has been requested but is not audible. */
     status: 'paused' | 'buffering' | 'playing';
     positionMs: number;
+    /** False until the current track's stream is opened; `convertedCodec` is unknown until then. */
+    isDeliveryKnown: boolean;
     /** The codec that the server converts the current track to; null for the original bytes. */
     convertedCodec: string | null;
     sleepTimer: SleepTimer | null;
@@ -88,6 +90,14 @@ export interface TrackList {
     totalCount?: number;
 }
 
+export interface AddTracksOptions {
+    serverId: string;
+    /** Names the queue if these are its first tracks. */
+    title: string;
+    tracks: Track[];
+    position: 'next' | 'last';
+}
+
 /** Commands apply to the active server's queue, and do nothing without one. */
 export interface MusicController {
     getState(): MusicState;
@@ -98,12 +108,12 @@ export interface MusicController {
     /** Replaces the queue and plays it. */
     playTracks(options: PlayOptions & { tracks: Track[] }): void;
     /**
-     * Resolves once the first page plays, with false for an empty or superseded list; the other
-     * pages load afterwards. Rejects, and keeps the queue, if the first page fails.
+     * Resolves once the first page plays; the other pages load afterwards. Rejects, and keeps the
+     * queue, if the first page fails.
      */
-    playList(options: PlayOptions & TrackList): Promise<boolean>;
-    /** Returns false, and adds nothing, if the tracks would exceed the queue's limit. */
-    addTracks(options: { title: string; tracks: Track[]; position: 'next' | 'last' }): boolean;
+    playList(options: PlayOptions & TrackList): Promise<'started' | 'empty' | 'superseded'>;
+    /** Adds all of the tracks or none. */
+    addTracks(options: AddTracksOptions): 'added' | 'queueFull' | 'serverInactive';
     playEntry(index: number): void;
     moveEntry(fromIndex: number, toIndex: number): void;
     removeEntry(index: number): void;
@@ -123,7 +133,8 @@ export interface MusicController {
     getTrack(trackId: string): Track | null | undefined;
     /** Loads at most 100 tracks for `getTrack`. It never rejects. */
     loadTracks(trackIds: string[]): Promise<void>;
-    updateTrack(track: Track): void;
+    /** Ignored unless `serverId` is the active server. */
+    updateTrack(serverId: string, track: Track): void;
 
     dispose(): void;
 }

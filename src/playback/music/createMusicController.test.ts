@@ -156,7 +156,12 @@ describe('editing', () => {
     it('starts a paused queue when tracks are added to none', () => {
         const { controller, tracks, getQueuedTrackIds } = setUpMusicController();
 
-        controller.addTracks({ title: 'Album', tracks: tracks.slice(0, 1), position: 'last' });
+        controller.addTracks({
+            serverId: 'server-1',
+            title: 'Album',
+            tracks: tracks.slice(0, 1),
+            position: 'last',
+        });
 
         expect([getQueuedTrackIds(), controller.getState().status]).toEqual([
             ['track-1'],
@@ -167,13 +172,14 @@ describe('editing', () => {
     it('refuses tracks beyond the limit of the queue', async () => {
         const { controller } = await playAlbum();
 
-        const isAdded = controller.addTracks({
+        const result = controller.addTracks({
+            serverId: 'server-1',
             title: 'Album',
             tracks: Array(19_998).fill(createTrack()),
             position: 'last',
         });
 
-        expect(isAdded).toBe(false);
+        expect(result).toBe('queueFull');
     });
 
     it('can start a shuffle with any track', () => {

@@ -29,6 +29,7 @@ import { createSeed } from './shuffle';
 const INITIAL_STATE: MusicState = {
     status: 'paused',
     positionMs: 0,
+    isDeliveryKnown: false,
     convertedCodec: null,
     sleepTimer: null,
 };
@@ -140,31 +141,36 @@ export function createMusicController(dependencies: MusicDependencies): MusicCon
         }
     }
 
-    async function playList(list: PlayOptions & TrackList): Promise<boolean> {
+    const playList: MusicController['playList'] = async list => {
         const generation = queueGeneration;
         const requestNumber = ++listRequestCount;
         const firstPage = await fetchFirstPage(list);
-        const isSuperseded = generation !== queueGeneration || requestNumber !== listRequestCount;
-        if (isSuperseded || firstPage.tracks.length === 0) {
-            return false;
+        if (generation !== queueGeneration || requestNumber !== listRequestCount) {
+            return 'superseded';
+        }
+        if (firstPage.tracks.length === 0) {
+            return 'empty';
         }
         replaceQueue({ ...list, tracks: firstPage.tracks, startIndex: 0 }, { isPlaying: true });
         void completeQueue(list, firstPage);
-        return true;
-    }
+        return 'started';
+    };
 
-    const addTracks: MusicController['addTracks'] = ({ title, tracks, position }) => {
+    const addTracks: MusicController['addTracks'] = ({ serverId, title, tracks, position }) => {
+        if (player?.serverId !== serverId) {
+            return 'serverInactive';
+        }
         const queue = store.getQueue();
         if ((queue?.entries.length ?? 0) + tracks.length > MAX_QUEUE_LENGTH) {
-            return false;
+            return 'queueFull';
         }
         if (queue) {
-            player?.tracks.addTracks(tracks);
+            player.tracks.addTracks(tracks);
             editQueue({ type: 'insert', trackIds: getTrackIds(tracks), position });
         } else {
             replaceQueue({ title, tracks }, { isPlaying: false });
         }
-        return true;
+        return 'added';
     };
 
     function clearQueue(): void {
@@ -218,7 +224,11 @@ export function createMusicController(dependencies: MusicDependencies): MusicCon
         setSleepTimer: sleepTimer => updateState({ sleepTimer }),
         getTrack: trackId => player?.tracks.getTrack(trackId),
         loadTracks,
-        updateTrack: track => player?.tracks.addTracks([track]),
+        updateTrack(serverId, track) {
+            if (player?.serverId === serverId) {
+                player.tracks.addTracks([track]);
+            }
+        },
         dispose() {
             removeServerListener();
             disposePlayer();

@@ -92,7 +92,7 @@ export function createQueuePlayer(
     function changeTrack(queue: ServerQueue | null, { isPlaying }: { isPlaying: boolean }): void {
         player.unloadTrack();
         currentTrackId = queue ? getCurrentEntry(queue)?.trackId : undefined;
-        updateState({ positionMs: 0, convertedCodec: null });
+        updateState({ positionMs: 0, isDeliveryKnown: false, convertedCodec: null });
         store.setQueue(queue);
         savePosition();
         if (isPlaying && currentTrackId !== undefined) {

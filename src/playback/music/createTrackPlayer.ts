@@ -115,7 +115,7 @@ export function createTrackPlayer(
             startPositionMs: getState().positionMs,
             isPaused: isPaused(),
         });
-        updateState({ convertedCodec: stream.convertedCodec });
+        updateState({ isDeliveryKnown: true, convertedCodec: stream.convertedCodec });
         onEvent({ type: 'loaded' });
     }
 

@@ -114,7 +114,7 @@ it('plays once after a double tap', async () => {
 
     const results = await Promise.all([controller.playList(list), controller.playList(list)]);
 
-    expect(results).toEqual([false, true]);
+    expect(results).toEqual(['superseded', 'started']);
 });
 
 it('queues nothing on a server that became active during the first request', async () => {

@@ -122,3 +122,14 @@ export async function loadRemainingPages(options: RemainingPagesOptions): Promis
     await loadSide(options, 'end');
     await loadSide(options, 'start');
 }
+
+export async function fetchAllTracks(fetchPage: TrackList['fetchPage']): Promise<Track[]> {
+    const tracks: Track[] = [];
+    for (let startIndex = 0; ; startIndex += BACKGROUND_PAGE_SIZE) {
+        const { items, totalCount } = await fetchPage({ startIndex, limit: BACKGROUND_PAGE_SIZE });
+        tracks.push(...items);
+        if (startIndex + BACKGROUND_PAGE_SIZE >= totalCount) {
+            return tracks;
+        }
+    }
+}

@@ -14,7 +14,10 @@ export function createSeed(): number {
 }
 
 /** Returns a permutation that depends on `seed` alone. */
-export function shuffleValues<Value>(values: Value[], seed: number): Value[] {
+export function shuffleValues<Value extends object | string>(
+    values: Value[],
+    seed: number,
+): Value[] {
     const getRandom = createRandomSource(seed);
     const shuffled: Value[] = [];
     for (const value of values) {
@@ -27,8 +30,14 @@ export function shuffleValues<Value>(values: Value[], seed: number): Value[] {
 }
 
 /** Inserts `additions` at random indexes, and keeps the relative order of `values`. */
-export function insertAtRandom<Value>(values: Value[], additions: Value[], seed: number): Value[] {
-    const slots = shuffleValues([...values.map(() => null), ...additions], seed);
+export function insertAtRandom<Value extends object>(
+    values: Value[],
+    additions: Value[],
+    seed: number,
+): Value[] {
+    const added = new Set(additions);
     let valueIndex = 0;
-    return slots.flatMap(addition => addition ?? values[valueIndex++] ?? []);
+    return shuffleValues(values.concat(additions), seed).map(value =>
+        added.has(value) ? value : (values[valueIndex++] ?? value),
+    );
 }

@@ -68,6 +68,25 @@ export async function fetchPlaylistTracks(
     return { items: items.map(entry => entry.track), totalCount };
 }
 
+export async function fetchLibraryTracks(
+    client: MediaServerClient,
+    libraryId: string,
+    range: PageRange,
+): Promise<Page<Track>> {
+    const { items, totalCount } = await client.library.getItems(
+        {
+            libraryId,
+            contentType: 'track',
+            sortField: 'title',
+            sortDirection: 'ascending',
+            genreId: null,
+            isUnwatchedOnly: false,
+        },
+        range,
+    );
+    return { items: items.filter(item => item.type === 'track'), totalCount };
+}
+
 export function setFavorite(
     serverId: string,
     trackId: string,

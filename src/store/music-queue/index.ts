@@ -124,3 +124,7 @@ export function selectSavedPosition({
 }: MusicRootState): SavedPosition {
     return { positionMs, track };
 }
+
+export function selectHasQueue(state: MusicRootState): boolean {
+    return selectQueue(state) !== null;
+}

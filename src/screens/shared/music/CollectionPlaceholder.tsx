@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { MediaRowSkeleton } from '@/components/MediaRowSkeleton';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
+import type { MediaServerErrorKind } from '@/media-servers/MediaServerError';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { QueryErrorState } from '../servers/QueryErrorState';
+import { CollectionHeader, COVER_SIZE } from './CollectionHeader';
+import { CollectionScreen } from './CollectionScreen';
+
+const ROW_COUNT = 6;
+
+const Line = styled(Skeleton)`
+    margin: ${SPACING.xxs}px 0;
+`;
+
+const Buttons = styled.View`
+    margin: 0 ${SCREEN_MARGIN}px ${SPACING.xs}px;
+    flex-direction: row;
+    justify-content: space-between;
+`;
+
+interface CollectionPlaceholderProps {
+    errorKind: MediaServerErrorKind | null;
+    onRetry(): void;
+}
+
+/** The whole screen while there is nothing to show: a skeleton, or the failure. */
+export function CollectionPlaceholder({
+    errorKind,
+    onRetry,
+}: CollectionPlaceholderProps): ReactNode {
+    if (errorKind !== null) {
+        return (
+            <CollectionScreen>
+                <ScreenScrollView>
+                    <QueryErrorState errorKind={errorKind} onRetry={onRetry} />
+                </ScreenScrollView>
+            </CollectionScreen>
+        );
+    }
+
+    return (
+        <CollectionScreen>
+            <ScreenBody>
+                <SkeletonGroup>
+                    <CollectionHeader
+                        cover={
+                            <Skeleton width={COVER_SIZE} height={COVER_SIZE} radius={RADIUS.xl} />
+                        }
+                        title={<Line width="55%" height={22} />}
+                    >
+                        <Line width="35%" height={14} />
+                    </CollectionHeader>
+                    <Buttons>
+                        <Skeleton width="49%" height={50} radius={RADIUS.lg} />
+                        <Skeleton width="49%" height={50} radius={RADIUS.lg} />
+                    </Buttons>
+                    {Array.from({ length: ROW_COUNT }, (_, index) => (
+                        <MediaRowSkeleton key={index} />
+                    ))}
+                </SkeletonGroup>
+            </ScreenBody>
+        </CollectionScreen>
+    );
+}

@@ -1,0 +1,59 @@
+import { memo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Artwork } from '@/components/Artwork';
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/ListRow';
+import { useIsLargeText } from '@/components/useIsLargeText';
+import type { Track } from '@/domain/items';
+import { RADIUS } from '@/theme/layout';
+import { useIsOnline } from '../servers/ActiveServerContext';
+import { LevelIndicator } from './LevelIndicator';
+import { formatTrackArtist } from './trackLabels';
+import { TrackMenuButton } from './TrackMenuButton';
+import { useIsCurrentTrack } from './useMusicState';
+
+/** In a narrower window a badge would leave too little of the title. */
+const MIN_BADGE_WINDOW_WIDTH = 360;
+
+interface TrackRowProps {
+    track: Track;
+    /** The default is the artist. */
+    subtitle?: string | null;
+    badge?: string | null;
+    onPress(track: Track): void;
+    onOpenMenu(track: Track): void;
+}
+
+export const TrackRow = memo(function TrackRow({
+    track,
+    subtitle = formatTrackArtist(track),
+    badge,
+    onPress,
+    onOpenMenu,
+}: TrackRowProps): ReactNode {
+    const isCurrent = useIsCurrentTrack(track.id);
+    const isOnline = useIsOnline();
+    const isLargeText = useIsLargeText();
+    const hasBadgeSpace = useWindowDimensions().width >= MIN_BADGE_WINDOW_WIDTH && !isLargeText;
+
+    return (
+        <ListRow
+            title={track.title}
+            subtitle={subtitle}
+            minHeight={58}
+            leading={<Artwork path={track.posterPath} type="track" width={44} radius={RADIUS.sm} />}
+            trailing={
+                <>
+                    {isCurrent && <LevelIndicator />}
+                    {badge && hasBadgeSpace ? <Badge label={badge} /> : null}
+                </>
+            }
+            action={<TrackMenuButton title={track.title} onPress={() => onOpenMenu(track)} />}
+            isActive={isCurrent}
+            aria-selected={isCurrent}
+            isDisabled={!isOnline}
+            onPress={() => onPress(track)}
+            onLongPress={() => onOpenMenu(track)}
+        />
+    );
+});
