@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { test as base } from '../fixtures';
 
 const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -24,6 +24,7 @@ export const test = base.extend<ScreenshotFixtures>({
     async capture({ page }, provide, { project }) {
         await setSafeAreaInsets(page, project.name === 'small' ? SMALL_PHONE_INSETS : PHONE_INSETS);
         await provide(async name => {
+            await expect(page.getByTestId('pending-image')).toHaveCount(0);
             await page.waitForTimeout(ANIMATION_DURATION_MS);
             await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
         });

@@ -55,7 +55,10 @@ export function BrowserImage({
     useEffect(() => () => void (objectUrl && URL.revokeObjectURL(objectUrl)), [objectUrl]);
 
     return (
-        <View style={[{ overflow: 'hidden' }, style]}>
+        <View
+            testID={objectUrl ? undefined : 'pending-image'}
+            style={[{ overflow: 'hidden' }, style]}
+        >
             {objectUrl && (
                 <img
                     alt=""
