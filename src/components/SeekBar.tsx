@@ -96,6 +96,7 @@ export function SeekBar({
     const pan = usePanGesture({
         runOnJS: true,
         enabled: isEnabled,
+        testID: 'seek-drag',
         activeOffsetX: [-SCRUB_THRESHOLD, SCRUB_THRESHOLD],
         onActivate: event => updateScrubPosition(getPositionAt(event.x)),
         onUpdate: event => updateScrubPosition(getPositionAt(event.x)),

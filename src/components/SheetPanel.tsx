@@ -38,10 +38,11 @@ const styles = StyleSheet.create({
         flex: 1,
         alignSelf: 'flex-end',
         width: SIDE_PANEL_WIDTH,
-        maxWidth: '100%',
+        maxWidth: '90%',
         paddingTop: SPACING.sm,
-        borderTopLeftRadius: RADIUS.sheet,
-        borderBottomLeftRadius: RADIUS.sheet,
+        marginTop: SPACING.md,
+        paddingBottom: SPACING.xs,
+        borderRadius: RADIUS.sheet,
     },
 });
 
@@ -75,8 +76,10 @@ export function SheetPanel({
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
     const isSidePanel = width > height && height < MAX_SIDE_PANEL_WINDOW_HEIGHT;
+    const sideMargin = Math.max(insets.right, SPACING.md);
+    const bottomInset = Math.max(insets.bottom, SPACING.md);
     const isMotionReduced = useReduceMotion();
-    const travelDistance = useSharedValue(isSidePanel ? SIDE_PANEL_WIDTH : height);
+    const travelDistance = useSharedValue(isSidePanel ? width : height);
     const hiddenRatio = useSharedValue(1);
     const dragDistance = useSharedValue(0);
 
@@ -118,14 +121,13 @@ export function SheetPanel({
                 aria-modal
                 aria-label={label}
                 onLayout={({ nativeEvent: { layout } }) =>
-                    travelDistance.set(isSidePanel ? layout.width : layout.height)
+                    travelDistance.set(isSidePanel ? layout.width + sideMargin : layout.height)
                 }
                 style={[
-                    isSidePanel ? [styles.side, { paddingRight: insets.right }] : styles.bottom,
-                    {
-                        backgroundColor: colors.surfaceElevated,
-                        paddingBottom: Math.max(insets.bottom, SPACING.sm),
-                    },
+                    isSidePanel
+                        ? [styles.side, { marginRight: sideMargin, marginBottom: bottomInset }]
+                        : [styles.bottom, { paddingBottom: bottomInset }],
+                    { backgroundColor: colors.surfaceElevated },
                     position,
                 ]}
             >

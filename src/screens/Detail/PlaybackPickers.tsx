@@ -6,12 +6,13 @@ import { View } from 'react-native';
 import { ButtonRow } from '@/components/ButtonRow';
 import { useSheet } from '@/components/useSheet';
 import { t } from '@/localisation';
-import { formatAudioTrack, formatSubtitleTrack } from '@/localisation/formatTrack';
+import { formatSubtitleTrack } from '@/localisation/formatTrack';
 import { formatVersionName } from '@/localisation/formatVideo';
 import { AudioSheet } from '../shared/playback/AudioSheet';
 import { SubtitleSheet } from '../shared/playback/SubtitleSheet';
 import type { PlaybackChoice } from '../shared/playback/usePlaybackChoice';
 import { VersionSheet } from '../shared/playback/VersionSheet';
+import { formatAudioChoice } from './detailText';
 import { PickerButton } from './PickerButton';
 
 export function PlaybackPickers({ choice }: { choice: PlaybackChoice }): ReactNode {
@@ -35,7 +36,7 @@ export function PlaybackPickers({ choice }: { choice: PlaybackChoice }): ReactNo
                 <PickerButton
                     icon={AudioLines}
                     label={t('player.tracks.audio')}
-                    value={audioTrack ? formatAudioTrack(audioTrack) : t('detail.noAudio')}
+                    value={formatAudioChoice(audioTrack)}
                     optionCount={version.audioTracks.length}
                     onPress={audioSheet.open}
                 />

@@ -1,9 +1,11 @@
 import type { CastMember, Episode, ItemDetail } from '@/domain/items';
+import type { AudioStreamTrack } from '@/domain/mediaVersion';
 import { isInProgress } from '@/domain/progress';
 import { t } from '@/localisation';
 import { formatRuntime, formatTimeLeft } from '@/localisation/formatDuration';
 import { formatEpisodeCode, joinParts } from '@/localisation/formatItem';
 import { formatCount } from '@/localisation/formatNumber';
+import { formatAudioTrack, formatTrackName } from '@/localisation/formatTrack';
 
 const MAX_GENRE_COUNT = 2;
 const MAX_ACTOR_COUNT = 20;
@@ -61,6 +63,14 @@ export function formatSeasonHeading({ seasonNumber }: Episode): string {
     const season =
         seasonNumber === 0 ? t('detail.specials') : t('detail.season', { number: seasonNumber });
     return t('detail.moreInSeason', { season });
+}
+
+/** Fits a picker a third of the screen wide, so only a surround layout is named. */
+export function formatAudioChoice(track: AudioStreamTrack | null): string {
+    if (track === null) {
+        return t('detail.noAudio');
+    }
+    return (track.channelCount ?? 0) > 2 ? formatAudioTrack(track) : formatTrackName(track);
 }
 
 /** The leading actors, then the directors. */

@@ -46,7 +46,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
 
     const errorKind = libraries.errorKind ?? continueWatching.errorKind ?? nextUp.errorKind;
     const latestItem = continueWatching.data?.[0];
-    const glowPath = latestItem ? getWideArtworkPath(latestItem) : null;
+    const hasBanner = !isOnline || errorKind !== null;
+    // A banner's accent text has too little contrast on a glow.
+    const glowPath = latestItem && !hasBanner ? getWideArtworkPath(latestItem) : null;
 
     function refetchAll(): Promise<void> {
         return dispatch(refetchServerQueries(server.id));
@@ -99,7 +101,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
                     <RecentlyAddedRow
                         key={library.id}
                         library={library}
-                        isErrorHidden={!isOnline || errorKind !== null}
+                        isErrorHidden={hasBanner}
                         onOpenMenu={menu.open}
                     />
                 ))}
