@@ -23,7 +23,7 @@ test('servers and settings', async ({ page, jellyfin, capture }) => {
     await press(page, /^Switch server\./);
     await press(page, /^Living Room/);
     await expect(page.getByRole('button', { name: 'Living Room, Online' })).toBeVisible();
-    await page.reload();
+    await page.evaluate(() => dispatchEvent(new Event('online')));
 
     await press(page, /^Switch server\./);
     await capture('servers-switcher');
@@ -32,12 +32,12 @@ test('servers and settings', async ({ page, jellyfin, capture }) => {
     await press(page, /^Remote video quality/);
     await capture('settings-quality');
     await press(page, 'Close');
-    await press(page, /^Cabin, Jellyfin/);
+    await press(page, /^Cabin, ben/);
     await capture('settings-server-menu');
     await press(page, 'Remove server');
     await capture('settings-remove-server');
     await press(page, 'Cancel');
-    await press(page, /^Cabin, Jellyfin/);
+    await press(page, /^Cabin, ben/);
     await press(page, 'Addresses');
     await page.getByRole('textbox', { name: 'Remote address' }).fill(attic.url);
     await press(page, 'Save');

@@ -46,8 +46,6 @@ export interface DeviceInfo {
     osName: 'iOS' | 'Android';
     osVersion: string;
     appVersion: string;
-    /** BCP 47 tag for numbers and dates. */
-    locale: string;
 }
 
 /** Everything that needs native code. Each entry point injects its own implementation. */
@@ -61,6 +59,9 @@ export interface PlatformServices {
     audioOutput: AudioOutput;
     /** Never rejects: a failed query gives conservative capabilities. */
     getDeviceCapabilities(): Promise<DeviceCapabilities>;
+    isScreenReaderEnabled(): Promise<boolean>;
+    /** Themes the keyboard and the system bars. `unspecified` follows the system. */
+    setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
     copyText(text: string): void;
     clearImageCache(): Promise<void>;
     /** Mounted once above the navigator; it holds the view that `audioPlayer` needs. */

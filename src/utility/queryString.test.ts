@@ -27,7 +27,10 @@ describe('encodeUrlComponent', () => {
         expect(encodeUrlComponent('a(*)')).toBe('a%28%2A%29');
     });
 
-    it('replaces half of a surrogate pair', () => {
-        expect(encodeUrlComponent('🎷'.slice(0, 1))).toBe('%EF%BF%BD');
+    it.each([
+        ['\uD83C', '%EF%BF%BD'],
+        ['a\uDC00\uDC00', 'a%EF%BF%BD%EF%BF%BD'],
+    ])('replaces each unpaired surrogate in %j', (text, expected) => {
+        expect(encodeUrlComponent(text)).toBe(expected);
     });
 });

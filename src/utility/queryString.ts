@@ -1,11 +1,15 @@
 export type QueryParameters = Record<string, string | number | boolean | null | undefined>;
 
-const UNPAIRED_SURROGATE = /\p{Surrogate}/gu;
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+/** `encodeURIComponent` throws on half of an emoji, which a length limit can leave behind. */
+function replaceUnpairedSurrogates(text: string): string {
+    return text.replace(SURROGATES, match => (match.length === 2 ? match : '\uFFFD'));
+}
 
 /** Percent-encodes every reserved character, including the five that `encodeURIComponent` keeps. */
 export function encodeUrlComponent(text: string): string {
-    // encodeURIComponent throws on half of an emoji, which a length limit can leave behind.
-    return encodeURIComponent(text.replace(UNPAIRED_SURROGATE, '\uFFFD')).replace(
+    return encodeURIComponent(replaceUnpairedSurrogates(text)).replace(
         /[!'()*]/g,
         character => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
     );

@@ -62,6 +62,9 @@ export function createFakePlatform(capabilities?: DeviceCapabilities): FakePlatf
         audioPlayer: createFakeAudioPlayer(),
         audioOutput: createFakeAudioOutput(),
         getDeviceCapabilities: async () => capabilities ?? defaultCapabilities,
+        // The Player's controls then never hide in the middle of a test.
+        isScreenReaderEnabled: async () => true,
+        setColorScheme: () => undefined,
         copiedTexts: [],
         copyText: text => platform.copiedTexts.push(text),
         imageCacheClearCount: 0,

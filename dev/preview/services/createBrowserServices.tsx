@@ -74,11 +74,14 @@ export function createBrowserServices(): PlatformServices {
             osName: 'Android',
             osVersion: '16',
             appVersion: version,
-            locale: navigator.language,
         },
         audioPlayer: createBrowserAudioPlayer(),
         audioOutput: createBrowserAudioOutput(),
         getDeviceCapabilities: async () => getBrowserCapabilities(),
+        isScreenReaderEnabled: async () => false,
+        setColorScheme(scheme) {
+            document.documentElement.style.colorScheme = scheme === 'unspecified' ? '' : scheme;
+        },
         copyText: text => void navigator.clipboard.writeText(text),
         clearImageCache,
         AudioHost: () => null,

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useToast } from '@/components/ToastContext';
 import { ToastProvider } from '@/components/ToastProvider';
 import { t } from '@/localisation';
+import { usePlatform } from '@/platform/PlatformContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/settings';
 import { selectHasWriteFailed } from '@/store/storage';
@@ -25,6 +26,11 @@ function StorageWriteNotice(): ReactNode {
 
 export function LoadedApp(): ReactNode {
     const appearance = useAppSelector(state => selectSettings(state).appearance);
+    const { setColorScheme } = usePlatform();
+
+    useEffect(() => {
+        setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+    }, [appearance, setColorScheme]);
 
     return (
         <AppTheme appearance={appearance}>

@@ -24,7 +24,9 @@ export function ServerSettingsRow({ server }: { server: Server }): ReactNode {
     const isSignedOut = status === 'unauthorized';
     const hasSignInButton = !useIsLargeText() && isSignedOut;
     const problem = status === 'offline' || isSignedOut ? t(`servers.status.${status}`) : null;
-    const subtitle = joinParts([t(`servers.kind.${server.kind}`), server.userName, problem]);
+    const subtitle = joinParts(
+        problem ? [server.userName, problem] : [t(`servers.kind.${server.kind}`), server.userName],
+    );
 
     const signInControls = (
         <>

@@ -3,7 +3,7 @@ import type { MediaServerErrorKind } from '@/media-servers/MediaServerError';
 
 /**
  * `Progress` covers positions and watched marks. Every query also has the tag `Server` with its
- * server's id, which is invalidated when that server comes back online.
+ * server's id, which is invalidated when that server becomes active or comes back online.
  */
 export type DataTag = 'Progress' | 'Playlists' | 'Favorites';
 

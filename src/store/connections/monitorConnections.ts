@@ -32,9 +32,10 @@ export function monitorConnections(
         if (!activeServer) {
             return;
         }
-        if (activeServer.id !== previous?.id) {
+        const hasSwitched = activeServer.id !== previous?.id;
+        const hasRecovered = activeServer.status === 'online' && previous?.status === 'offline';
+        if (hasSwitched || hasRecovered) {
             connectActiveServer();
-        } else if (activeServer.status === 'online' && previous.status === 'offline') {
             store.dispatch(api.util.invalidateTags([{ type: 'Server', id: activeServer.id }]));
         }
     }

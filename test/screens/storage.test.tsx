@@ -1,0 +1,53 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '@/screens/App';
+import { createFakePlatform } from '../fakes/createFakePlatform';
+import { press, renderSignedInApp } from '../renderApp';
+import { startTestJellyfin } from '../startTestServer';
+import { startTestServices } from '../startTestServices';
+
+describe('a failed storage read at launch', () => {
+    async function launchWithFailedRead() {
+        const server = await startTestJellyfin();
+        const platform = createFakePlatform();
+        const services = await startTestServices({
+            platform,
+            signIns: [server.createSignInResult()],
+        });
+        await services.flushState();
+        services.dispose();
+        jest.spyOn(platform.keyValueStorage, 'getItem').mockRejectedValueOnce(
+            new Error('I/O error'),
+        );
+        render(<App platform={platform} startServices={() => startTestServices({ platform })} />);
+        return platform;
+    }
+
+    it('opens the saved server on Retry', async () => {
+        await launchWithFailedRead();
+
+        await press('Retry');
+
+        expect(await screen.findByText('Continue Watching')).toBeOnTheScreen();
+    });
+
+    it('starts afresh after a confirmed reset', async () => {
+        const platform = await launchWithFailedRead();
+
+        await press('Reset Foyer');
+        await press('Reset');
+
+        expect(await screen.findByRole('button', { name: /Add Jellyfin/ })).toBeOnTheScreen();
+        await waitFor(() => expect(platform.tokenStorage.tokens.size).toBe(0));
+    });
+});
+
+it('says so when changes cannot be saved', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const { platform } = await renderSignedInApp('jellyfin');
+    platform.keyValueStorage.setItem = () => Promise.reject(new Error('disk full'));
+
+    await press('Settings');
+    await press(/Prefer direct play/, 'switch');
+
+    expect(await screen.findByText(/Couldn’t save your changes/)).toBeOnTheScreen();
+});
