@@ -16,6 +16,11 @@ const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
+// Real HTTP responses update the app at any time, which no `act` call can enclose.
+beforeEach(() => {
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 export interface RenderOptions extends TestAppOptions {
     window?: Partial<typeof PHONE>;
 }
