@@ -1,6 +1,6 @@
 import type { AppConfig } from '@/AppConfig';
 import type { PlatformServices } from '@/platform/PlatformServices';
-import type { ProgressReporter } from '@/playback/ProgressReporter';
+import type { PersistentProgressReporter } from '@/playback/createProgressReporter';
 import { api } from './api';
 import { monitorConnections } from './connections/monitorConnections';
 import { loadStore } from './loadStore';
@@ -10,7 +10,7 @@ import { deleteOrphanedData } from './servers/thunks';
 import type { StoreContext } from './types';
 
 export interface AppServices extends StoreContext {
-    progressReporter: ProgressReporter;
+    progressReporter: PersistentProgressReporter;
     musicController: ReturnType<typeof connectMusicController>;
     dispose(): void;
 }

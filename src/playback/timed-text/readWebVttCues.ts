@@ -8,6 +8,12 @@ function isTimingLine(line: string): boolean {
     return /^-?\d{1,3}:/.test(line) && line.includes('-->');
 }
 
+function isCueNumber(lines: string[], index: number): boolean {
+    const isDoubleSpaced = !lines[index - 1] && !lines[index + 1];
+    const nextLine = lines[index + (isDoubleSpaced ? 2 : 1)] ?? '';
+    return /^\d+$/.test(lines[index] ?? '') && isTimingLine(nextLine);
+}
+
 /** A malformed line becomes a comment, which drops its cue and no other. */
 function normalizeTimingLine(line: string): string {
     const [, start, end, settings = ''] = TIMING_LINE.exec(line) ?? [];
@@ -26,8 +32,8 @@ function convertToStrictWebVtt(lines: string[]): string {
         if (isTimingLine(line)) {
             return ['', normalizeTimingLine(line)];
         }
-        const isCueNumber = /^\d+$/.test(line) && isTimingLine(lines[index + 1] ?? '');
-        return isCueNumber || (line === '' && !isWebVtt) ? [] : line.replaceAll('-->', '--&gt;');
+        const isDropped = isCueNumber(lines, index) || (line === '' && !isWebVtt);
+        return isDropped ? [] : line.replaceAll('-->', '--&gt;');
     });
     return ['WEBVTT', '', ...body].join('\n');
 }

@@ -24,8 +24,21 @@ export function getCueText({ spans }: SubtitleCue): string {
 }
 
 /** The cues on screen, earliest first. ASS repeats a line on several layers; it is listed once. */
-export function findActiveCues(cues: SubtitleCue[], positionMs: number): SubtitleCue[] {
+function findActiveCues(cues: SubtitleCue[], positionMs: number): SubtitleCue[] {
     const activeCues = cues.filter(cue => cue.startMs <= positionMs && positionMs < cue.endMs);
     const cuesByText = new Map(activeCues.map(cue => [getCueText(cue), cue]));
     return [...cuesByText.values()].slice(0, MAX_ACTIVE_CUE_COUNT);
+}
+
+/** Returns a function that gives the same array for as long as the same cues are on screen. */
+export function createCueLookup(cues: SubtitleCue[]): (positionMs: number) => SubtitleCue[] {
+    let lastCues: SubtitleCue[] = [];
+    return positionMs => {
+        const activeCues = findActiveCues(cues, positionMs);
+        const isUnchanged =
+            activeCues.length === lastCues.length &&
+            activeCues.every((cue, index) => cue === lastCues[index]);
+        lastCues = isUnchanged ? lastCues : activeCues;
+        return lastCues;
+    };
 }

@@ -5,13 +5,10 @@ import type { VideoProps } from '@/platform/components';
 import { isSameLanguage } from '@/utility/languages';
 import {
     decidePlaybackMode,
-    getMaxBitrateKbps,
     type PlaybackConditions,
     type PlaybackSelection,
 } from '../decidePlaybackMode';
 import type { ActiveStream, PlaybackSession } from './playbackSession';
-
-export const QUALITY_LEVELS_KBPS = [20_000, 8_000, 4_000, 2_000, 1_000];
 
 type PlayerLimits = Pick<PlaybackSession, 'hasPlayerRejectedVideo' | 'canPlayerSelectAudio'>;
 
@@ -111,16 +108,4 @@ export function getPlayerTextTrack({
     }
     const value = match?.language ?? language;
     return value ? { type: 'language', value } : { type: 'disabled' };
-}
-
-/** The highest level below the bitrate being delivered; null at the lowest one. */
-export function getLowerQualityKbps(
-    { version }: PlaybackSelection,
-    conditions: PlaybackConditions,
-): number | null {
-    const currentKbps = Math.min(
-        version.bitrateKbps ?? Infinity,
-        getMaxBitrateKbps(conditions) ?? Infinity,
-    );
-    return QUALITY_LEVELS_KBPS.find(levelKbps => levelKbps < currentKbps) ?? null;
 }

@@ -1,5 +1,49 @@
-import type { ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { BackHandler } from 'react-native';
+import styled from 'styled-components/native';
+import { DarkTheme } from '@/components/DarkTheme';
+import type { VideoRequest } from '@/playback/video/VideoController';
+import type { ScreenProps } from '../navigation/types';
+import { useOpenItem } from '../navigation/useOpenItem';
+import { Playback } from './components/Playback';
+import { DEFAULT_VIEW_OPTIONS } from './viewOptions';
 
-export function PlayerScreen(): ReactNode {
-    return null;
+const Container = styled.View`
+    flex: 1;
+    background-color: ${({ theme }) => theme.colors.artworkShade};
+`;
+
+export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
+    const openItem = useOpenItem();
+    const [request, setRequest] = useState<VideoRequest>(route.params);
+    const [viewOptions, setViewOptions] = useState(DEFAULT_VIEW_OPTIONS);
+
+    // Movies and episodes share the Detail route.
+    const closePlayer = useCallback(
+        () => openItem({ type: 'movie', id: request.itemId }),
+        [openItem, request.itemId],
+    );
+
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            closePlayer();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [closePlayer]);
+
+    return (
+        <DarkTheme>
+            <Container onAccessibilityEscape={closePlayer}>
+                <Playback
+                    key={request.itemId}
+                    request={request}
+                    viewOptions={viewOptions}
+                    onViewOptionsChange={changes => setViewOptions({ ...viewOptions, ...changes })}
+                    onPlayItem={setRequest}
+                    onClose={closePlayer}
+                />
+            </Container>
+        </DarkTheme>
+    );
 }

@@ -6,11 +6,8 @@ import type {
 
 export interface PlayerParams {
     itemId: string;
-    /** Omitted choices follow the saved track preference, then the server's defaults. */
+    /** When omitted, the version that needs the least conversion. */
     versionId?: string;
-    audioTrackId?: string;
-    /** Null is Off. */
-    subtitleTrackId?: string | null;
     startsFromBeginning?: boolean;
 }
 

@@ -1,0 +1,12 @@
+import styled from 'styled-components/native';
+import { RADIUS } from '@/theme/layout';
+
+/** A panel on the picture. */
+export const Card = styled.View`
+    width: 340px;
+    max-width: 100%;
+    max-height: 100%;
+    overflow: hidden;
+    border-radius: ${RADIUS.xl}px;
+    background-color: ${({ theme }) => theme.colors.miniPlayerBackground};
+`;
