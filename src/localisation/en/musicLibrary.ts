@@ -2,7 +2,7 @@ export const musicLibrary = {
     shuffleAll: 'Shuffle all',
     sectionsLabel: 'Browse by',
     sections: { artists: 'Artists', albums: 'Albums', playlists: 'Playlists' },
-    favorites: { title: 'Favorites', subtitle: 'The tracks you’ve marked with a heart' },
+    favoritesSubtitle: 'Tracks with a heart',
     looseTracks: 'This library has no albums · %{size}',
     noLibraries: {
         title: 'No music',

@@ -32,8 +32,8 @@ export function PlaylistList({ library }: { library: Library }): ReactNode {
         <>
             {list.source.errorKind === null && <ListBanners source={list.source} />}
             <ListRow
-                title={t('musicLibrary.favorites.title')}
-                subtitle={t('musicLibrary.favorites.subtitle')}
+                title={t('music.favorites')}
+                subtitle={t('musicLibrary.favoritesSubtitle')}
                 leading={<IconTile icon={Heart} size={THUMBNAIL_SIZES.playlist} />}
                 trailing={<Icon icon={ChevronRight} size={18} color="iconMuted" />}
                 onPress={() => navigation.navigate('Favorites', { libraryId: library.id })}

@@ -33,6 +33,7 @@ export function SearchScreen(): ReactNode {
     const text = parsed.status === 'valid' ? parsed.text : null;
     const results = useSearchResults(text);
     const hasResults = text !== null && (results.isLoading || results.itemsByGroup.size > 0);
+    const isSearching = isFocused || input !== '';
     useScrollToTop(scrollRef);
 
     useEffect(() => {
@@ -59,7 +60,7 @@ export function SearchScreen(): ReactNode {
     }
 
     const header = (
-        <LargeTitleBar title={t('tabs.search')} isTitleHidden={isFocused || input !== ''}>
+        <LargeTitleBar title={t('tabs.search')} isTitleHidden={isSearching}>
             <SearchBar
                 input={input}
                 error={
@@ -67,7 +68,7 @@ export function SearchScreen(): ReactNode {
                         ? t('search.tooLong', { maxLength: MAX_SEARCH_LENGTH })
                         : null
                 }
-                hasCancelButton={isFocused}
+                hasCancelButton={isSearching}
                 onInputChange={changeInput}
                 onFocusChange={setIsFocused}
                 onSubmit={() => recordSearch(text)}

@@ -5,6 +5,7 @@ import { useToast } from '@/components/ToastContext';
 import type { MediaItem } from '@/domain/items';
 import { t } from '@/localisation';
 import { getErrorKind } from '@/media-servers/MediaServerError';
+import { SPACING } from '@/theme/layout';
 import { createLetterJump, type JumpTarget } from './createLetterJump';
 import { getItemLetter } from './indexLetters';
 import type { ListSource } from './ListSource';
@@ -39,6 +40,17 @@ function findFirstUncoveredIndex(
     return index;
 }
 
+/** Puts the item's row under the header. The first row also shows the list's own header. */
+async function scrollToItem(
+    list: FlashListRef<number> | null,
+    index: number,
+    headerHeight: number,
+): Promise<void> {
+    const isFirstRow = list?.getLayout(index)?.y === 0;
+    const topDistance = isFirstRow ? list.getFirstItemOffset() : headerHeight + SPACING.xs;
+    await list?.scrollToIndex({ index, viewOffset: -topDistance, animated: false });
+}
+
 /** Connects an `AlphabetIndex` to a list that is sorted by title. */
 export function useLetterIndex({
     source,
@@ -71,7 +83,7 @@ export function useLetterIndex({
         const index = clampIndex(targetIndex);
         activeJumpCountRef.current += 1;
         source.setVisibleRange({ firstIndex: index, lastIndex: index });
-        await listRef.current?.scrollToIndex({ index, viewOffset: -insets.top, animated: false });
+        await scrollToItem(listRef.current, index, insets.top);
         activeJumpCountRef.current -= 1;
         listRef.current?.recomputeViewableItems();
     });
