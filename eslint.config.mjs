@@ -44,7 +44,6 @@ const NATIVE_ONLY_IMPORTS = {
         '@sbaiahmed1/react-native-blur',
         'react-native-device-info',
         'react-native-keychain',
-        'react-native-localize',
         'react-native-video',
         'react-native-webview',
     ],

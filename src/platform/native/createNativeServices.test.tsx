@@ -4,7 +4,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { BlurView } from '@sbaiahmed1/react-native-blur';
 import { render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState } from 'react-native';
 import { getDeviceNameSync } from 'react-native-device-info';
 import { createNativeServices } from './createNativeServices';
 
@@ -23,7 +23,6 @@ jest.mock('react-native-device-info', () => ({
     getVersion: () => '1.0.0',
 }));
 jest.mock('react-native-keychain', () => ({}));
-jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageTag: 'de-CH' }] }));
 jest.mock('react-native-video', () => jest.requireActual('../../../test/native/fakeVideoLibrary'));
 jest.mock('react-native-webview', () => ({}));
 
@@ -37,7 +36,6 @@ it('describes the device', () => {
         osName: 'Android',
         osVersion: '16',
         appVersion: '1.0.0',
-        locale: 'de-CH',
     });
 });
 
@@ -87,4 +85,18 @@ it.each([
     jest.mocked(AppState.addEventListener).mock.lastCall?.[1](appState);
 
     expect(listener).toHaveBeenCalledWith(expected);
+});
+
+it('reports a running screen reader', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+
+    await expect(createNativeServices().isScreenReaderEnabled()).resolves.toBe(true);
+});
+
+it('applies a color scheme to the system views', () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockReturnValue();
+
+    createNativeServices().setColorScheme('dark');
+
+    expect(setColorScheme).toHaveBeenCalledWith('dark');
 });

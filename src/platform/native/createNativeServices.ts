@@ -1,6 +1,7 @@
 import FastImage from '@d11/react-native-fast-image';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import type { PlatformServices } from '../PlatformServices';
 import { createAudioHost } from './audio/createAudioHost';
 import { createAudioOutput } from './audio/createAudioOutput';
@@ -29,6 +30,8 @@ export function createNativeServices(): PlatformServices {
         audioPlayer,
         audioOutput: createAudioOutput(),
         getDeviceCapabilities,
+        isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+        setColorScheme: scheme => Appearance.setColorScheme(scheme),
         copyText: text => Clipboard.setString(text),
         async clearImageCache() {
             await Promise.all([FastImage.clearMemoryCache(), FastImage.clearDiskCache()]);

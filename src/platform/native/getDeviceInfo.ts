@@ -5,7 +5,6 @@ import {
     getSystemVersion,
     getVersion,
 } from 'react-native-device-info';
-import { getLocales } from 'react-native-localize';
 import type { DeviceInfo } from '../PlatformServices';
 
 export function getDeviceInfo(): DeviceInfo {
@@ -18,6 +17,5 @@ export function getDeviceInfo(): DeviceInfo {
         osName: Platform.OS === 'ios' ? 'iOS' : 'Android',
         osVersion: getSystemVersion(),
         appVersion: getVersion(),
-        locale: getLocales()[0]?.languageTag ?? 'en-US',
     };
 }
