@@ -22,7 +22,7 @@ interface TrackCacheOptions {
     onChange(): void;
 }
 
-function hasSampleRate(track: Track | null | undefined): track is Track {
+function hasSampleRate(track: Track | null | undefined): boolean {
     return typeof track?.file?.sampleRateHz === 'number';
 }
 
@@ -53,7 +53,7 @@ export function createTrackCache({
 
     function keepFileDetails(track: Track): Track {
         const cached = tracksById.get(track.id);
-        return hasSampleRate(cached) && !hasSampleRate(track)
+        return cached && hasSampleRate(cached) && !hasSampleRate(track)
             ? { ...track, file: cached.file }
             : track;
     }
@@ -87,7 +87,7 @@ export function createTrackCache({
 
     async function loadFullTrack(trackId: string): Promise<Track | null> {
         const cached = tracksById.get(trackId);
-        return hasSampleRate(cached) ? cached : refetchTrack(trackId);
+        return cached && hasSampleRate(cached) ? cached : refetchTrack(trackId);
     }
 
     return {

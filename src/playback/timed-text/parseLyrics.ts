@@ -51,7 +51,7 @@ function parseLrc(text: string): LyricLine[] {
 
 /** Removes empty lines at both ends, and all but one of a run of them. */
 function removeExtraGaps(lines: LyricLine[]): LyricLine[] {
-    const lastTextIndex = lines.findLastIndex(line => line.text !== '');
+    const lastTextIndex = lines.map(line => line.text !== '').lastIndexOf(true);
     return lines
         .slice(0, lastTextIndex + 1)
         .filter((line, index) => line.text !== '' || Boolean(lines[index - 1]?.text));
@@ -79,5 +79,5 @@ export function parseLyrics(document: LyricsDocument): LyricLine[] {
 
 /** The index of the line being sung; -1 before the first line and in untimed lyrics. */
 export function findActiveLineIndex(lines: LyricLine[], positionMs: number): number {
-    return lines.findLastIndex(({ startMs }) => startMs !== null && startMs <= positionMs);
+    return lines.filter(({ startMs }) => startMs !== null && startMs <= positionMs).length - 1;
 }

@@ -123,6 +123,7 @@ export function QueueView({ queue: { entries, currentIndex } }: { queue: Queue }
                 })}
                 initialScrollIndex={Math.min(initialIndex, entries.length - 1)}
                 windowSize={5}
+                // @ts-expect-error -- The list takes a `Gesture.Pan()`, whose type gesture-handler 3 renamed to `LegacyPanGesture`.
                 panGesture={panGesture}
                 cellAnimations={DRAGGED_CELL_STYLE}
                 shouldUpdateActiveItem

@@ -1,0 +1,167 @@
+import { DEMO_ITEMS } from '../../../dev/demo-library/demoItems';
+import { findDemoItem } from '../../../dev/demo-library/items';
+import { TEST_LOGINS } from '../../../dev/testLogins';
+import { createTrack } from '../../../test/factories';
+import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { SERVER_KINDS, startTestServer } from '../../../test/startTestServer';
+import { startTestServices } from '../../../test/startTestServices';
+import { waitUntil } from '../../../test/waitUntil';
+import type { ServerKind } from '@/domain/server';
+import { selectActiveServerId } from '../servers';
+import { removeServer, saveSignIn } from '../servers/thunks';
+import { selectCurrentTrackId, selectQueue } from './index';
+
+async function playDemoAlbum(kind: ServerKind = 'jellyfin') {
+    const server = await startTestServer(kind);
+    const platform = createFakePlatform();
+    const services = await startTestServices({
+        platform,
+        signIns: [server.createSignInResult()],
+        plexUrls: server.plexUrls,
+    });
+    const serverId = selectActiveServerId(services.store.getState())!;
+    const tracks = await services.clients
+        .getClient(serverId)
+        .music.getAlbumTracks(server.getItemId(DEMO_ITEMS.hiResAlbum));
+    services.musicController.playTracks({ title: 'Ultrabloom', tracks, startIndex: 1 });
+    await waitUntil(() => expect(platform.audioPlayer.source).not.toBeNull());
+
+    async function restartApp() {
+        await services.flushState();
+        const nextPlatform = {
+            ...createFakePlatform(),
+            keyValueStorage: platform.keyValueStorage,
+            tokenStorage: platform.tokenStorage,
+        };
+        return {
+            ...(await startTestServices({ platform: nextPlatform })),
+            audioPlayer: nextPlatform.audioPlayer,
+        };
+    }
+
+    return { ...services, platform, server, serverId, tracks, restartApp };
+}
+
+/** The ids have the length of Jellyfin's, which are the longer kind. */
+async function playFullQueue() {
+    const setup = await playDemoAlbum();
+    const tracks = Array.from({ length: 20_000 }, (_, index) =>
+        createTrack({ id: String(index).padStart(32, 'f') }),
+    );
+    setup.musicController.playTracks({
+        title: 'Everything',
+        tracks,
+        startIndex: 19_999,
+        isShuffled: true,
+    });
+    await setup.flushState();
+    return setup;
+}
+
+it.each(SERVER_KINDS)('counts a finished track as a play on %s', async kind => {
+    const { platform, server } = await playDemoAlbum(kind);
+    const track = findDemoItem(server.library, { type: 'track', title: 'Ultrabloom' });
+    const user = server.getUser(TEST_LOGINS.withProgress);
+    user.setItemState(track, { playCount: 0, isWatched: false });
+
+    platform.audioPlayer.emit({ type: 'progress', positionMs: 1_000 });
+    platform.audioPlayer.emit({ type: 'end' });
+
+    await waitUntil(() => expect(user.getItemState(track).playCount).toBe(1));
+});
+
+describe('after a restart', () => {
+    it('has the same queue', async () => {
+        const { musicController, store, restartApp } = await playDemoAlbum();
+        musicController.setShuffled(true);
+        musicController.setRepeatMode('all');
+
+        const restarted = await restartApp();
+
+        expect(selectQueue(restarted.store.getState())).toEqual(selectQueue(store.getState()));
+    });
+
+    it('is paused at the saved position', async () => {
+        const { platform, restartApp } = await playDemoAlbum();
+        platform.audioPlayer.emit({ type: 'progress', positionMs: 21_000 });
+
+        const { musicController } = await restartApp();
+
+        expect(musicController.getState()).toMatchObject({ status: 'paused', positionMs: 21_000 });
+    });
+
+    it('plays from the saved position', async () => {
+        const { platform, restartApp } = await playDemoAlbum();
+        platform.audioPlayer.emit({ type: 'progress', positionMs: 21_000 });
+        const { musicController, audioPlayer } = await restartApp();
+
+        musicController.play();
+
+        await waitUntil(() =>
+            expect(audioPlayer).toMatchObject({ isPaused: false, positionMs: 21_000 }),
+        );
+    });
+
+    it('knows the current track without the server', async () => {
+        const { server, restartApp } = await playDemoAlbum();
+        server.setFault({ type: 'offline' });
+
+        const { musicController, store } = await restartApp();
+
+        expect(musicController.getTrack(selectCurrentTrackId(store.getState())!)?.title).toBe(
+            'Ultrabloom',
+        );
+    });
+});
+
+describe('with 20,000 entries', () => {
+    it('stores no row above 1.2 MB', async () => {
+        const { platform } = await playFullQueue();
+
+        const rowLengths = [...platform.keyValueStorage.rows.values()].map(row => row.length);
+
+        expect(Math.max(...rowLengths)).toBeLessThan(1_200_000);
+    });
+
+    it('writes less than 10 kB for a track change', async () => {
+        const { platform, musicController, flushState } = await playFullQueue();
+        const setItem = jest.spyOn(platform.keyValueStorage, 'setItem');
+
+        musicController.skipToNext();
+        await flushState();
+
+        const writtenText = setItem.mock.calls.map(([, value]) => value).join('');
+        expect(writtenText).toContain('currentIndex');
+        expect(writtenText.length).toBeLessThan(10_000);
+    });
+});
+
+it('writes a track change at once in the background, where timers can be stopped', async () => {
+    const { platform, flushState } = await playDemoAlbum();
+    platform.appLifecycle.setStatus('background');
+    await flushState();
+
+    platform.audioPlayer.emit({ type: 'end' });
+
+    expect(JSON.parse(platform.keyValueStorage.rows.get('persist:musicCursor')!).currentIndex).toBe(
+        '2',
+    );
+});
+
+it('hides the queue from another user of the same server', async () => {
+    const { store, server } = await playDemoAlbum();
+
+    await store.dispatch(saveSignIn(server.createSignInResult(TEST_LOGINS.withoutProgress)));
+
+    expect(selectQueue(store.getState())).toBeNull();
+});
+
+it('leaves no track in storage once its server is removed', async () => {
+    const { store, platform, serverId, tracks, flushState } = await playDemoAlbum();
+    await flushState();
+
+    await store.dispatch(removeServer(serverId));
+    await flushState();
+
+    expect([...platform.keyValueStorage.rows.values()].join()).not.toContain(tracks[1]!.id);
+});
