@@ -5,6 +5,7 @@ import { NavigationBar } from './NavigationBar';
 import { Screen } from './Screen';
 import { ScreenScrollView } from './ScreenScrollView';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const TITLE_REVEAL_OFFSET = 8;
 
@@ -31,6 +32,8 @@ interface FormScreenProps {
     onBack?(): void;
     /** At the bottom of the screen, or after the content when that scrolls. */
     footer?: ReactNode;
+    /** Keeps the footer in view while the content scrolls, unless large text leaves no room. */
+    isFooterPinned?: boolean;
     children: ReactNode;
 }
 
@@ -40,11 +43,16 @@ export function FormScreen({
     subtitle,
     onBack,
     footer,
+    isFooterPinned = false,
     children,
 }: FormScreenProps): ReactNode {
+    const isLargeText = useIsLargeText();
+    const pinnedFooter = isFooterPinned && !isLargeText ? footer : null;
+
     return (
         <KeyboardSafeArea behavior="padding">
             <Screen
+                footer={pinnedFooter}
                 header={
                     <NavigationBar
                         title={title}
@@ -61,7 +69,7 @@ export function FormScreen({
                         {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
                     </Heading>
                     {children}
-                    {footer ? <Footer>{footer}</Footer> : null}
+                    {footer && !pinnedFooter ? <Footer>{footer}</Footer> : null}
                 </ScreenScrollView>
             </Screen>
         </KeyboardSafeArea>

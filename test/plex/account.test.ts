@@ -5,7 +5,9 @@ import { getAccount, switchHomeUser } from '@/media-servers/plex/account/users';
 import type { ServerAddress } from '@/domain/server';
 import { getUserUuid } from '../../dev/fake-servers/plex/account/accounts';
 import { startFakePlex, type FakePlex } from '../../dev/fake-servers/plex/startFakePlex';
+import { startFakeServer } from '../../dev/fake-servers/shared/startFakeServer';
 import { PLEX_HOME_LOGINS, TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
+import { addCleanup } from '../cleanup';
 import { TEST_CLIENT_CONTEXT } from '../clientContext';
 import { connectToFakePlex } from './connectToFakePlex';
 
@@ -133,6 +135,16 @@ describe('server connections', () => {
             expect((await findAddress())?.type).toBe(type);
         },
     );
+
+    it('selects the final URL of a redirected address', async () => {
+        const proxy = await startFakeServer(({ path }, response) =>
+            response.redirect(plex.url + path),
+        );
+        addCleanup(proxy.close);
+        plex.connections = [{ type: 'remote', url: proxy.url }];
+
+        expect((await findAddress())?.url).toBe(plex.url);
+    });
 
     it('does not select an address where another server responds', async () => {
         const otherServer = await plex.addServer({ name: 'Another server' });

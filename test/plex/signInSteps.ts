@@ -15,7 +15,10 @@ export async function openAddPlex(
 }
 
 export async function findBrowserProps(): Promise<WebViewProps> {
-    return (await screen.findByTestId('web-view')).props;
+    const { source, onLoadEnd, onError, onShouldStartLoadWithRequest } = (
+        await screen.findByTestId('web-view')
+    ).props;
+    return { source, onLoadEnd, onError, onShouldStartLoadWithRequest };
 }
 
 export async function approveInBrowser(plex: FakePlex, login?: TestLogin): Promise<void> {

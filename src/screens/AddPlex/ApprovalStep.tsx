@@ -74,6 +74,7 @@ export function ApprovalStep({ context, title, onApproved, onBack }: ApprovalSte
                 subtitle={codeState.status === 'failed' ? undefined : t('addPlex.code.subtitle')}
                 onBack={onBack}
                 footer={footer}
+                isFooterPinned
             >
                 <CodeContent state={codeState} onRenew={requestCode} />
             </FormScreen>

@@ -17,11 +17,13 @@ const Grid = styled.View`
     padding-top: ${SPACING.md}px;
     flex-direction: row;
     flex-wrap: wrap;
+    justify-content: space-evenly;
     row-gap: ${SPACING.xl}px;
 `;
 
 const Cell = styled(Touchable)<{ $columnCount: number }>`
     width: ${({ $columnCount }) => Math.floor(100 / $columnCount)}%;
+    min-width: ${AVATAR_SIZE + SPACING.md}px;
     align-items: center;
     gap: ${SPACING.xs}px;
 `;

@@ -92,6 +92,7 @@ export function ServerPicker({
             subtitle={t('addPlex.servers.subtitle', { name: user.name })}
             onBack={onBack}
             footer={footer}
+            isFooterPinned
         >
             <View role="radiogroup" aria-label={t('addPlex.servers.title')}>
                 {resources.map(resource => (

@@ -1,0 +1,54 @@
+import { expect, type Page } from '@playwright/test';
+import { DEMO_ITEMS } from '../dev/demo-library/demoItems';
+import { TEST_LOGINS } from '../dev/testLogins';
+import { press, test } from './fixtures';
+import { choosePlexServer, openPlexSignIn, requestPlexCode } from './plexSignIn';
+
+const { title } = DEMO_ITEMS.directPlayMovie;
+/** A click in the middle of the seek bar lands beyond this, in the 10-minute movie. */
+const MIN_STOP_SECONDS = 240;
+
+async function waitForDecodedFrames(page: Page): Promise<void> {
+    await expect
+        .poll(() =>
+            page
+                .locator('video')
+                .evaluate(
+                    (video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames,
+                ),
+        )
+        .toBeGreaterThan(0);
+}
+
+function getPositionSeconds(page: Page): Promise<number> {
+    return page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+}
+
+test('signs in to Plex by code, plays a movie and resumes it', async ({ page, context, plex }) => {
+    await openPlexSignIn(page, plex);
+    const code = await requestPlexCode(page);
+    const linkPage = await context.newPage();
+    await linkPage.goto(plex.accountService.linkPageUrl);
+    await linkPage.getByLabel('Code').fill(code);
+    await press(linkPage, new RegExp(`^Approve as ${TEST_LOGINS.withoutProgress.username}`));
+    await expect(linkPage.getByRole('heading', { name: 'Approved' })).toBeVisible();
+    await linkPage.close();
+    await choosePlexServer(page, plex);
+
+    await press(page, new RegExp(`^${title}, `));
+    await press(page, 'Play');
+    await waitForDecodedFrames(page);
+    await press(page, 'Pause');
+    await page.getByRole('slider', { name: 'Playback position' }).click();
+    await expect.poll(() => getPositionSeconds(page)).toBeGreaterThan(MIN_STOP_SECONDS);
+    const stopSeconds = await getPositionSeconds(page);
+    await press(page, 'Close player');
+    await press(page, 'Back');
+    const firstReport = page.waitForRequest(/\/timeline\?.*state=playing/);
+    await press(page, `Resume ${title}`);
+
+    await waitForDecodedFrames(page);
+    const reportedMs = Number(new URL((await firstReport).url()).searchParams.get('time'));
+    expect(Math.abs(reportedMs / 1000 - stopSeconds)).toBeLessThanOrEqual(2);
+    expect(await getPositionSeconds(page)).toBeGreaterThan(stopSeconds - 2);
+});
