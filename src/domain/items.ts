@@ -102,7 +102,7 @@ export interface Playlist extends ItemBase {
 }
 
 export interface PlaylistEntry {
-    /** Identifies the row for removal. Jellyfin 12 repeats it for a repeated track. */
+    /** Identifies the row for removal. Only its client interprets it. */
     entryId: string;
     track: Track;
 }

@@ -30,3 +30,15 @@ export class MediaServerError extends Error {
 export function getErrorKind(error: unknown): MediaServerErrorKind {
     return error instanceof MediaServerError ? error.kind : 'invalidResponse';
 }
+
+/** Resolves with null in place of a `notFound` error. */
+export async function resolveUnlessNotFound<Value>(promise: Promise<Value>): Promise<Value | null> {
+    try {
+        return await promise;
+    } catch (error) {
+        if (getErrorKind(error) === 'notFound') {
+            return null;
+        }
+        throw error;
+    }
+}

@@ -91,6 +91,16 @@ it('stops the transcode of a closed stream', async () => {
     expect(server.getOpenTranscodeCount()).toBe(0);
 });
 
+it('reads an episode’s intro and credits from its media segments', async () => {
+    const { server, client } = await setUp();
+
+    const markers = await client.playback.getMarkers(
+        server.getItemId(DEMO_ITEMS.multiTrackEpisode),
+    );
+
+    expect(markers.map(({ type }) => type)).toEqual(['intro', 'credits']);
+});
+
 it('keeps the base path in a stream URL', async () => {
     const { server, openMovie } = await setUp(undefined, { basePath: '/jellyfin' });
 

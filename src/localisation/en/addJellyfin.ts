@@ -3,7 +3,7 @@ export const addJellyfin = {
     subtitle: 'Enter your server’s address and your sign-in.',
     signInAgain: { title: 'Sign in again', subtitle: 'Enter your password for %{serverName}.' },
     address: 'Server URL',
-    addressPlaceholder: '192.168.1.10:8096',
+    addressPlaceholder: 'e.g. 192.168.1.10:8096',
     serverFound: 'Server found',
     username: 'Username',
     password: 'Password',

@@ -1,5 +1,5 @@
 import type { BaseItemDto, MediaSourceInfo } from '@jellyfin/sdk/lib/generated-client/models';
-import { getErrorKind, MediaServerError } from '../MediaServerError';
+import { MediaServerError, resolveUnlessNotFound } from '../MediaServerError';
 import { mapRows, readRecord, readString, type Unverified } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
 import { mapProgress } from './mapItem';
@@ -17,16 +17,9 @@ function readVersionIds(item: ItemDto): string[] {
 }
 
 async function findItemByPath(connection: ServerConnection, id: string): Promise<ItemDto | null> {
-    try {
-        return readRecord<BaseItemDto>(
-            await connection.request({ path: formatPath`/Items/${id}` }),
-        );
-    } catch (error) {
-        if (getErrorKind(error) === 'notFound') {
-            return null;
-        }
-        throw error;
-    }
+    const path = formatPath`/Items/${id}`;
+    const body = await resolveUnlessNotFound(connection.request({ path }));
+    return body === null ? null : readRecord<BaseItemDto>(body);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { LyricDto, LyricLine } from '@jellyfin/sdk/lib/generated-client/models';
 import type { LyricsDocument } from '@/domain/playback';
-import { getErrorKind } from '../MediaServerError';
+import { resolveUnlessNotFound } from '../MediaServerError';
 import { mapRows, readRecord, readString } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
 import { formatPath } from './requestItems';
@@ -18,12 +18,6 @@ export async function getLyrics(
     connection: ServerConnection,
     trackId: string,
 ): Promise<LyricsDocument | null> {
-    try {
-        return mapLyrics(await connection.request({ path: formatPath`/Audio/${trackId}/Lyrics` }));
-    } catch (error) {
-        if (getErrorKind(error) === 'notFound') {
-            return null;
-        }
-        throw error;
-    }
+    const path = formatPath`/Audio/${trackId}/Lyrics`;
+    return mapLyrics(await resolveUnlessNotFound(connection.request({ path })));
 }

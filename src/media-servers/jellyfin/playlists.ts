@@ -2,12 +2,13 @@ import type {
     BaseItemDto,
     CreatePlaylistDto,
     PlaylistCreationResult,
+    PlaylistDto,
 } from '@jellyfin/sdk/lib/generated-client/models';
 import type { PlaylistEntry } from '@/domain/items';
 import { splitIntoBatches } from '../listRules';
 import type { MusicClient } from '../MediaServerClient';
 import { MediaServerError } from '../MediaServerError';
-import { readRecord, readString } from '../readJson';
+import { mapRows, readRecord, readString } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
 import {
     formatPath,
@@ -32,10 +33,36 @@ type PlaylistMethods = Pick<
     | 'removePlaylistEntry'
 >;
 
-function mapPlaylistEntry(row: unknown): PlaylistEntry | null {
+/** Jellyfin 12 gives every row of a repeated track the same id, so `entryId` adds the row's index. */
+function mapPlaylistEntry(row: unknown, index: number): PlaylistEntry | null {
     const track = mapItemOfType(row, 'track');
-    const entryId = readString(readRecord<BaseItemDto>(row).PlaylistItemId);
-    return track && { entryId: entryId ?? track.id, track };
+    const playlistItemId = readString(readRecord<BaseItemDto>(row).PlaylistItemId);
+    return track && { entryId: `${index}:${playlistItemId ?? track.id}`, track };
+}
+
+async function removePlaylistEntry(
+    connection: ServerConnection,
+    playlistId: string,
+    entryId: string,
+): Promise<void> {
+    const [indexText, playlistItemId] = entryId.split(':');
+    const path = formatPath`/Playlists/${playlistId}`;
+    const playlist = readRecord<PlaylistDto>(await connection.request({ path }));
+    const ids = mapRows(playlist.ItemIds, readString);
+    const matchingIndexes = [...ids.keys()].filter(index => ids[index] === playlistItemId);
+    if (matchingIndexes.length < 2) {
+        const query = { entryIds: playlistItemId };
+        await connection.request({ method: 'DELETE', path: `${path}/Items`, query });
+        return;
+    }
+    // DELETE would remove every row of the track, so the list is replaced instead. Rows that the
+    // user cannot see shift the indexes, which makes the nearest match the chosen row.
+    const getDistance = (index: number): number => Math.abs(index - Number(indexText));
+    const [removedIndex] = matchingIndexes.sort(
+        (left, right) => getDistance(left) - getDistance(right),
+    );
+    const body = { Ids: ids.filter((_id, index) => index !== removedIndex) };
+    await connection.request({ method: 'POST', path, body });
 }
 
 async function createPlaylist(
@@ -75,7 +102,9 @@ export function createPlaylistMethods(connection: ServerConnection): PlaylistMet
         getPlaylistEntries(playlistId, range) {
             const path = formatPath`/Playlists/${playlistId}/Items`;
             const query = { ...range, fields: TRACK_QUERY.fields };
-            return requestRows(connection, { path, query }, mapPlaylistEntry);
+            return requestRows(connection, { path, query }, (row, index) =>
+                mapPlaylistEntry(row, range.startIndex + index),
+            );
         },
 
         createPlaylist: (title, trackIds) => createPlaylist(connection, title, trackIds),
@@ -96,9 +125,7 @@ export function createPlaylistMethods(connection: ServerConnection): PlaylistMet
             }
         },
 
-        async removePlaylistEntry(playlistId, entryId) {
-            const path = formatPath`/Playlists/${playlistId}/Items`;
-            await connection.request({ method: 'DELETE', path, query: { entryIds: entryId } });
-        },
+        removePlaylistEntry: (playlistId, entryId) =>
+            removePlaylistEntry(connection, playlistId, entryId),
     };
 }

@@ -27,7 +27,7 @@ export function formatPath(literals: TemplateStringsArray, ...ids: string[]): st
 export async function requestRows<Row>(
     connection: ServerConnection,
     options: RequestOptions,
-    mapRow: (row: unknown) => Row | null,
+    mapRow: (row: unknown, index: number) => Row | null,
 ): Promise<Page<Row>> {
     const body = readRecord<BaseItemDtoQueryResult>(await connection.request(options));
     if (!Array.isArray(body.Items)) {

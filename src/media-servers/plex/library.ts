@@ -1,7 +1,7 @@
 import type { ItemDetail, MediaItem } from '@/domain/items';
 import type { Genre, Library, ListQuery, Page, PageRange } from '@/domain/library';
 import type { QueryParameters } from '@/utility/queryString';
-import { MediaServerError } from '../MediaServerError';
+import { MediaServerError, resolveUnlessNotFound } from '../MediaServerError';
 import { mapRows } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
 import { countItemsBeforeLetter, mapGenre, mapLibrary } from './mappers/mapDirectories';
@@ -13,7 +13,6 @@ import {
     requestContainer,
     requestFirstRow,
     requestPage,
-    resolveUnlessNotFound,
     TYPE_NUMBERS,
 } from './requests';
 

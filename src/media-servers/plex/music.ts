@@ -2,7 +2,7 @@ import type { Album, Track } from '@/domain/items';
 import type { Page, PageRange } from '@/domain/library';
 import type { LyricsDocument } from '@/domain/playback';
 import { orderByIds } from '../listRules';
-import { MediaServerError } from '../MediaServerError';
+import { MediaServerError, resolveUnlessNotFound } from '../MediaServerError';
 import { readString } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
 import { FAVORITE_RATING_THRESHOLD, mapItemsOfType } from './mappers/mapItem';
@@ -17,7 +17,6 @@ import {
     requestItems,
     requestPage,
     requestRowsByIds,
-    resolveUnlessNotFound,
     sendCommand,
     TYPE_NUMBERS,
 } from './requests';

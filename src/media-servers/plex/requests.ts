@@ -2,7 +2,7 @@ import type { MediaItem } from '@/domain/items';
 import type { Page, PageRange } from '@/domain/library';
 import { encodeUrlComponent, type QueryParameters } from '@/utility/queryString';
 import { splitIntoBatches } from '../listRules';
-import { getErrorKind, MediaServerError } from '../MediaServerError';
+import { MediaServerError, resolveUnlessNotFound } from '../MediaServerError';
 import { readArray, readNumber, readRecord } from '../readJson';
 import type { RequestOptions } from '../sendRequest';
 import type { ServerConnection } from '../ServerConnection';
@@ -82,17 +82,6 @@ export async function requestFirstRow(
         throw new MediaServerError('notFound', `${options.path} returned no item`);
     }
     return row;
-}
-
-export async function resolveUnlessNotFound<Value>(promise: Promise<Value>): Promise<Value | null> {
-    try {
-        return await promise;
-    } catch (error) {
-        if (getErrorKind(error) === 'notFound') {
-            return null;
-        }
-        throw error;
-    }
 }
 
 /** Full metadata, which unlike a list row has streams. Deleted items are absent. */

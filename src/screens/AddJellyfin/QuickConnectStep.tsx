@@ -62,6 +62,7 @@ export function QuickConnectStep({ shownCode, signIn }: QuickConnectStepProps): 
             subtitle={t('addJellyfin.quickConnect.subtitle', { serverName: shownCode.serverName })}
             onBack={closeQuickConnect}
             footer={footer}
+            isFooterPinned
         >
             <SignInCode
                 code={shownCode.code}

@@ -4,7 +4,7 @@ import darkCollage from '@/assets/onboarding-collage-dark.jpg';
 import lightCollage from '@/assets/onboarding-collage-light.jpg';
 import { Gradient } from '@/components/Gradient';
 
-const MIN_HEIGHT = 170;
+const MIN_HEIGHT = 150;
 
 /** Keeps the status bar legible at the top, and fades into the background at the bottom. */
 const FADE_STOPS = [

@@ -32,7 +32,7 @@ const Content = styled.View<{ $bottomInset: number }>`
 
 const Introduction = styled.View`
     align-items: center;
-    padding: 0 ${SPACING.md}px 28px;
+    padding-bottom: 28px;
     gap: ${SPACING.md}px;
 `;
 
@@ -41,7 +41,7 @@ const Heading = styled.View`
 `;
 
 const Subtitle = styled(Text)`
-    max-width: 340px;
+    max-width: 320px;
     align-self: center;
 `;
 
@@ -56,7 +56,9 @@ const PrivacyText = styled(Text)`
 `;
 
 const Notice = styled(Text)`
-    padding: 18px ${SPACING.lg}px 0;
+    max-width: 310px;
+    align-self: center;
+    padding-top: 18px;
 `;
 
 export function OnboardingScreen(): ReactNode {

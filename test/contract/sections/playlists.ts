@@ -83,6 +83,18 @@ export function describePlaylists(getContract: GetContract): void {
         expect(await getEntryTrackIds(playlistId)).toEqual(getTrackIds(0, 2));
     });
 
+    it('removes only the chosen entry when a track was added twice', async () => {
+        const { music } = getContract().client;
+        const playlistId = await createPlaylist(getTrackIds(0, 1, 0));
+        // Some servers drop the repeat.
+        const { items } = await music.getPlaylistEntries(playlistId, FIRST_PAGE);
+
+        await music.removePlaylistEntry(playlistId, getElement(items, -1).entryId);
+
+        const expectedIds = items.slice(0, -1).map(({ track }) => track.id);
+        expect(await getEntryTrackIds(playlistId)).toEqual(expectedIds);
+    });
+
     it('renames a playlist and keeps its tracks', async () => {
         const playlistId = await createPlaylist(getTrackIds(0));
 

@@ -38,14 +38,25 @@ export function createPlaylistsRouter(state: ServerState): Router {
         response.json({ Id: formatId(playlist) });
     });
 
-    router.post('/Playlists/:playlistId', (request, response) => {
-        const playlist = requirePlaylist(
-            authorizeRequest(state, request),
-            request.params.playlistId,
-        );
-        playlist.title = readBody<{ Name: string }>(request).Name || playlist.title;
-        response.sendStatus(204);
-    });
+    router
+        .route('/Playlists/:playlistId')
+        .get((request, response) => {
+            const context = authorizeRequest(state, request);
+            const { entries } = requirePlaylist(context, request.params.playlistId);
+            const ItemIds = entries.map(({ track }) => formatId(track));
+            response.json({ OpenAccess: false, Shares: [], ItemIds });
+        })
+        .post((request, response) => {
+            const context = authorizeRequest(state, request);
+            const playlist = requirePlaylist(context, request.params.playlistId);
+            const { Name: name, Ids: ids } = readBody<{ Name: string; Ids: string[] }>(request);
+            playlist.title = name || playlist.title;
+            if (ids) {
+                playlist.entries = [];
+                context.user.appendTracks(playlist, resolveTracks(state, ids.map(parseId)));
+            }
+            response.sendStatus(204);
+        });
 
     router.delete('/Items/:itemId', (request, response) => {
         const context = authorizeRequest(state, request);

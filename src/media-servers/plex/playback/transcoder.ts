@@ -1,8 +1,9 @@
 import type { StreamSession, StreamSource } from '@/domain/playback';
 import { formatQueryString, type QueryParameters } from '@/utility/queryString';
+import { resolveUnlessNotFound } from '../../MediaServerError';
 import type { ServerConnection, VerifiedConnection } from '../../ServerConnection';
 import { mapDecision, type ServerDecision } from '../mappers/mapDecision';
-import { getMetadataPath, requestContainer, resolveUnlessNotFound, sendCommand } from '../requests';
+import { getMetadataPath, requestContainer, sendCommand } from '../requests';
 
 const TRANSCODER_PATHS = {
     video: '/video/:/transcode/universal',
