@@ -3,8 +3,11 @@ import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { openApp, press, signInToJellyfin } from '../fixtures';
 import { test } from './fixtures';
 
+/** The item requests, without their images. */
+const ITEMS_PATH = /\/Items(\/\w+)?$/;
+
 async function openCard(page: Page, { title }: { title: string }): Promise<void> {
-    await press(page, new RegExp(`^${title}, `));
+    await press(page, new RegExp(`^${title}(,|$)`));
 }
 
 async function waitForButton(page: Page, name: RegExp): Promise<void> {
@@ -59,19 +62,17 @@ test('an episode and its show', async ({ page, capture }) => {
     await capture('detail-show-mark-watched');
     await press(page, 'Cancel');
 
-    await page.mouse.move(160, 300);
+    await page.getByRole('button', { name: /^Resume S1/ }).hover();
     await page.mouse.wheel(0, 460);
     await capture('detail-show-scrolled');
 });
 
 test('loading, missing and offline', async ({ page, jellyfin, capture }) => {
-    const getItemPath = (item: Parameters<typeof jellyfin.getItemId>[0]) =>
-        new RegExp(`/Items/${jellyfin.getItemId(item)}$`);
     await openCard(page, DEMO_ITEMS.inProgressMovie);
     await waitForButton(page, /^Version/);
     await press(page, 'Back');
 
-    jellyfin.setFault({ type: 'timeout', path: getItemPath(DEMO_ITEMS.hevcMovie) });
+    jellyfin.setFault({ type: 'timeout', path: ITEMS_PATH });
     await openCard(page, DEMO_ITEMS.hevcMovie);
     await capture('detail-loading');
     await press(page, 'Back');
@@ -79,7 +80,7 @@ test('loading, missing and offline', async ({ page, jellyfin, capture }) => {
     jellyfin.setFault({
         type: 'status',
         status: 404,
-        path: getItemPath(DEMO_ITEMS.directPlayMovie),
+        path: ITEMS_PATH,
     });
     await openCard(page, DEMO_ITEMS.directPlayMovie);
     await waitForButton(page, /^Retry/);

@@ -18,7 +18,8 @@ test('Home', async ({ page, jellyfin, capture }) => {
     await capture('home-item-menu');
     await press(page, 'Close');
 
-    await page.getByTestId('home').evaluate(element => element.scrollTo(0, 440));
+    await page.getByRole('heading', { name: 'Continue Watching' }).hover();
+    await page.mouse.wheel(0, 440);
     await capture('home-scrolled');
 });
 

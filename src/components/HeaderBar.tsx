@@ -13,7 +13,7 @@ import { BlurredSurface } from './BlurredSurface';
 import { useScreenScrollY } from './ScreenContext';
 
 export const BAR_HEIGHT = 52;
-const COLLAPSE_DISTANCE = 44;
+export const COLLAPSE_DISTANCE = 44;
 
 const styles = StyleSheet.create({
     bar: { pointerEvents: 'box-none' },

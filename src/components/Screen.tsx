@@ -1,5 +1,6 @@
 import { useContext, useMemo, useState, type ReactNode } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/theme/layout';
@@ -9,6 +10,7 @@ import { ScreenContext } from './ScreenContext';
 
 const Container = styled.View`
     flex: 1;
+    overflow: hidden;
     background-color: ${({ theme }) => theme.colors.background};
 `;
 
@@ -33,6 +35,7 @@ const Footer = styled.View`
 interface ScreenProps {
     /** A `LargeTitleBar` or a `NavigationBar`, which floats over the content. */
     header: ReactNode;
+    /** Behind the header and the content, and scrolls away with the content. */
     background?: ReactNode;
     /** Stays below the content and above the tab bar. */
     footer?: ReactNode;
@@ -47,6 +50,9 @@ export function Screen({ header, background, footer, children }: ScreenProps): R
     const estimatedHeaderHeight = useBarTopPadding() + BAR_HEIGHT;
     const [headerHeight, setHeaderHeight] = useState<number | null>(null);
     const scrollY = useSharedValue(0);
+    const backgroundPosition = useAnimatedStyle(() => ({
+        transform: [{ translateY: -Math.max(scrollY.get(), 0) }],
+    }));
 
     const top = headerHeight ?? estimatedHeaderHeight;
     const bottom = footer ? 0 : bottomInset;
@@ -55,7 +61,11 @@ export function Screen({ header, background, footer, children }: ScreenProps): R
     return (
         <ScreenContext value={state}>
             <Container>
-                {background}
+                {background ? (
+                    <Animated.View style={[StyleSheet.absoluteFill, backgroundPosition]}>
+                        {background}
+                    </Animated.View>
+                ) : null}
                 <Header
                     onLayout={({ nativeEvent: { layout } }) =>
                         layout.height > 0 && setHeaderHeight(layout.height)

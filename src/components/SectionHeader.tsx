@@ -25,6 +25,7 @@ const Link = styled(Touchable)`
 `;
 
 const Title = styled(Text)`
+    margin: ${SPACING.xs}px 0;
     flex-shrink: 1;
 `;
 

@@ -28,7 +28,9 @@ function createImage(getSource: GetImageSource, path = '/poster'): ReactElement 
 }
 
 function fireImageEvent(name: 'load' | 'error'): void {
-    fireEvent(screen.getByTestId('image', { includeHiddenElements: true }), name);
+    fireEvent(screen.getByTestId('image', { includeHiddenElements: true }), name, {
+        nativeEvent: { width: 200, height: 300 },
+    });
 }
 
 it('requests the shown width in pixels', () => {

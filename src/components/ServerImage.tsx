@@ -7,7 +7,7 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated';
 import type { ImagePath } from '@/domain/items';
-import type { ImageProps, ImageSource } from '@/platform/components';
+import type { ImageProps, ImageSize, ImageSource } from '@/platform/components';
 import { usePlatform } from '@/platform/PlatformContext';
 import { DURATION_MS } from '@/theme/motion';
 import { useRequiredContext } from '@/utility/useRequiredContext';
@@ -20,7 +20,7 @@ interface ImageOptions {
     fadeDurationMs?: number;
     /** Shown when the image fails to load. */
     fallback?: ReactNode;
-    onLoad?(): void;
+    onLoad?(size: ImageSize): void;
 }
 
 function ImageRequest({
@@ -49,10 +49,10 @@ function ImageRequest({
         return fallback;
     }
 
-    function handleLoad(): void {
+    function handleLoad({ nativeEvent }: { nativeEvent: ImageSize }): void {
         setLoadedSource(source);
         opacity.set(withTiming(1, { duration: fadeDurationMs, reduceMotion: ReduceMotion.Never }));
-        onLoad?.();
+        onLoad?.(nativeEvent);
     }
 
     return (

@@ -5,19 +5,12 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
-import {
-    MAX_CONTENT_WIDTH,
-    MINI_PLAYER_INSET,
-    RADIUS,
-    SCREEN_MARGIN,
-    SPACING,
-    TAB_BAR_HEIGHT,
-} from '@/theme/layout';
+import { MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN, SPACING, TAB_BAR_HEIGHT } from '@/theme/layout';
 import { DURATION_MS } from '@/theme/motion';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import type { ToastOptions } from './ToastContext';
+import type { ToastRequest } from './ToastContext';
 import { useAnnouncement } from './useAnnouncement';
 
 const styles = StyleSheet.create({
@@ -52,10 +45,12 @@ export function Toast({
     message,
     tone = 'success',
     action,
+    bottomInset,
     onDismiss,
-}: ToastOptions & { onDismiss(): void }): ReactNode {
+}: ToastRequest & { onDismiss(): void }): ReactNode {
     const { shadows } = useTheme();
-    const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + MINI_PLAYER_INSET;
+    // Screens outside the tabs have controls of their own where the tab bar would be.
+    const bottom = Math.max(bottomInset, useSafeAreaInsets().bottom + TAB_BAR_HEIGHT) + SPACING.xs;
     useAnnouncement(message);
 
     function handleActionPress(): void {

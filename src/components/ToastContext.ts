@@ -1,18 +1,28 @@
-import { createContext } from 'react';
+import { createContext, useCallback, useContext } from 'react';
 import { useRequiredContext } from '@/utility/useRequiredContext';
+import { BottomInsetContext } from './BottomInsetContext';
 import type { ButtonAction } from './Button';
 
-export interface ToastOptions {
+interface ToastOptions {
     message: string;
     tone?: 'success' | 'danger';
     action?: ButtonAction;
 }
 
-type ShowToast = (options: ToastOptions) => void;
+export interface ToastRequest extends ToastOptions {
+    /** The caller's `BottomInsetContext`, which the provider is above. */
+    bottomInset: number;
+}
 
-export const ToastContext = createContext<ShowToast | null>(null);
+export const ToastContext = createContext<((request: ToastRequest) => void) | null>(null);
 
 /** Returns the function that shows a toast, replacing the current one. */
-export function useToast(): ShowToast {
-    return useRequiredContext(ToastContext, 'ToastContext');
+export function useToast(): (options: ToastOptions) => void {
+    const requestToast = useRequiredContext(ToastContext, 'ToastContext');
+    const bottomInset = useContext(BottomInsetContext);
+
+    return useCallback(
+        options => requestToast({ ...options, bottomInset }),
+        [requestToast, bottomInset],
+    );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Toast } from './Toast';
-import { ToastContext, type ToastOptions } from './ToastContext';
+import { ToastContext, type ToastRequest } from './ToastContext';
 
 const VISIBLE_DURATION_MS = 4000;
 
@@ -18,7 +18,7 @@ function Overlay({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-    const [toast, setToast] = useState<ToastOptions | null>(null);
+    const [toast, setToast] = useState<ToastRequest | null>(null);
 
     useEffect(() => {
         if (toast === null) {

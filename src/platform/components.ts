@@ -9,12 +9,18 @@ export interface ImageSource {
     cache: 'immutable' | 'cacheOnly';
 }
 
+export interface ImageSize {
+    width: number;
+    height: number;
+}
+
 export interface ImageProps {
     source: ImageSource;
     resizeMode: 'cover' | 'contain' | 'stretch';
     blurRadius?: number;
     style?: StyleProp<FlexStyle>;
-    onLoad?(): void;
+    /** The size is in pixels. */
+    onLoad?(event: { nativeEvent: ImageSize }): void;
     onError?(): void;
 }
 

@@ -9,7 +9,7 @@ export const FONTS = {
 export type FontWeight = keyof typeof FONTS;
 
 export const TEXT_STYLES = {
-    display: { fontFamily: FONTS.bold, fontSize: 34, lineHeight: 38, letterSpacing: -0.9 },
+    display: { fontFamily: FONTS.bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.9 },
     largeTitle: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.9 },
     lyrics: { fontFamily: FONTS.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
     title: { fontFamily: FONTS.semiBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },

@@ -64,7 +64,9 @@ export function BrowserImage({
                     alt=""
                     src={objectUrl}
                     draggable={false}
-                    onLoad={() => onLoad?.()}
+                    onLoad={({ currentTarget: { naturalWidth, naturalHeight } }) =>
+                        onLoad?.({ nativeEvent: { width: naturalWidth, height: naturalHeight } })
+                    }
                     onError={() => onError?.()}
                     style={{
                         position: 'absolute',

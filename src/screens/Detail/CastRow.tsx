@@ -12,6 +12,7 @@ import { getPeople } from './detailText';
 
 const Person = styled.View<{ $width: number }>`
     width: ${({ $width }) => $width}px;
+    margin: 0 -5px;
     align-items: center;
 `;
 
@@ -20,7 +21,7 @@ const Name = styled(Text)`
 `;
 
 export function CastRow({ detail }: { detail: ItemDetail }): ReactNode {
-    const width = useIsLargeText() ? 132 : 80;
+    const width = useIsLargeText() ? 140 : 88;
     const people = getPeople(detail);
 
     if (people.length === 0) {

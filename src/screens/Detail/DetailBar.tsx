@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
+import { COLLAPSE_DISTANCE } from '@/components/HeaderBar';
 import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
 import { useIsScrolledPast } from '@/components/useIsScrolledPast';
@@ -12,7 +13,7 @@ interface DetailBarProps {
     title: string;
     revealOffset: number;
     /** What the buttons lie on until the bar appears. */
-    ground: 'artwork' | 'glow';
+    backdropType: 'artwork' | 'glow';
     isWatched: boolean;
     onToggleWatched(): void;
     onOpenMenu?(): void;
@@ -22,14 +23,16 @@ interface DetailBarProps {
 export function DetailBar({
     title,
     revealOffset,
-    ground,
+    backdropType,
     isWatched,
     onToggleWatched,
     onOpenMenu,
     children,
 }: DetailBarProps): ReactNode {
     const navigation = useNavigation<RootNavigation>();
-    const variant = useIsScrolledPast(revealOffset) ? 'surface' : ground;
+    const variant = useIsScrolledPast(revealOffset + COLLAPSE_DISTANCE / 2)
+        ? 'surface'
+        : backdropType;
 
     const actions = (
         <>

@@ -16,6 +16,10 @@ const Header = styled.View`
     background-color: ${({ theme }) => theme.colors.surface};
 `;
 
+const TitleLine = styled(Skeleton)`
+    background-color: ${({ theme }) => theme.colors.border};
+`;
+
 export function DetailSkeleton(): ReactNode {
     const { height } = useBackdropLayout(MOVIE_BACKDROP_HEIGHT);
     const picker = <Skeleton width="100%" height={56} radius={RADIUS.lg} />;
@@ -23,8 +27,8 @@ export function DetailSkeleton(): ReactNode {
     return (
         <SkeletonGroup>
             <Header style={{ height: height - SPACING.md }}>
-                <Skeleton width={230} height={30} />
-                <Skeleton width={170} height={13} />
+                <TitleLine width={230} height={30} />
+                <TitleLine width={170} height={13} />
             </Header>
             <Block>
                 <Skeleton width="100%" height={50} radius={RADIUS.lg} />

@@ -69,7 +69,7 @@ export function EpisodeDetail({ episode, detail, errorKind }: EpisodeDetailProps
                 <DetailBar
                     title={episode.title}
                     revealOffset={SPACING.xs}
-                    ground="glow"
+                    backdropType="glow"
                     isWatched={isWatched}
                     onToggleWatched={() => markWatched(episode.id, !isWatched)}
                     onOpenMenu={() => menu.open(episode)}

@@ -35,7 +35,7 @@ export function MovieDetail({ movie, detail, errorKind }: MovieDetailProps): Rea
                 <DetailBar
                     title={movie.title}
                     revealOffset={revealOffset}
-                    ground="artwork"
+                    backdropType="artwork"
                     isWatched={isWatched}
                     onToggleWatched={() => markWatched(movie.id, !isWatched)}
                 />

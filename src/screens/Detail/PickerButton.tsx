@@ -1,29 +1,32 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useIsLargeText } from '@/components/useIsLargeText';
 import { RADIUS, SPACING } from '@/theme/layout';
 
+/** In a narrower window the label needs the icon's width. */
+const MIN_ICON_WINDOW_WIDTH = 380;
+
 const Container = styled(Touchable)`
+    flex-grow: 1;
     min-height: 56px;
-    padding: ${SPACING.xs}px ${SPACING.xs}px ${SPACING.xs}px ${SPACING.sm}px;
-    justify-content: center;
+    padding: 9px ${SPACING.xs}px 9px ${SPACING.sm}px;
     gap: 2px;
     border-radius: ${RADIUS.lg}px;
     background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-const Line = styled.View<{ $gap: number }>`
+const Heading = styled.View`
     flex-direction: row;
     align-items: center;
-    gap: ${({ $gap }) => $gap}px;
+    gap: ${SPACING.xxs}px;
 `;
 
-const LineText = styled(Text)`
+const Label = styled(Text)`
     flex: 1;
 `;
 
@@ -43,7 +46,7 @@ export function PickerButton({
     optionCount,
     onPress,
 }: PickerButtonProps): ReactNode {
-    const lineCount = useIsLargeText() ? 2 : 1;
+    const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
     const hasChoice = optionCount > 1;
 
     return (
@@ -53,20 +56,18 @@ export function PickerButton({
             disabled={!hasChoice}
             onPress={() => onPress()}
         >
-            <Line $gap={SPACING.xxs}>
-                <Icon icon={icon} size={12} color="textSecondary" />
-                <LineText variant="caption" color="textSecondary" numberOfLines={1}>
+            <Heading>
+                {hasIcon && <Icon icon={icon} size={12} color="textSecondary" />}
+                <Label variant="caption" color="textSecondary" numberOfLines={1}>
                     {label}
-                </LineText>
-            </Line>
-            <Line $gap={2}>
-                <LineText variant="label" numberOfLines={lineCount}>
-                    {value}
-                </LineText>
+                </Label>
                 {hasChoice && (
                     <Icon icon={ChevronDown} size={14} color="accent" strokeWidth={2.5} />
                 )}
-            </Line>
+            </Heading>
+            <Text variant="label" numberOfLines={2}>
+                {value}
+            </Text>
         </Container>
     );
 }

@@ -56,7 +56,7 @@ export function ShowDetail({
         <DetailBar
             title={show.title}
             revealOffset={revealOffset}
-            ground="artwork"
+            backdropType="artwork"
             isWatched={show.isWatched}
             onToggleWatched={markDialog.open}
             onOpenMenu={isOnline && season ? showMenu.open : undefined}

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { ARTWORK_SHAPES } from '@/components/artworkShape';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useIsTablet } from '@/components/useIsTablet';
 import type { MediaItem } from '@/domain/items';
 
@@ -7,6 +8,7 @@ const MAX_WIDE_CARD_WIDTH = 380;
 /** The screen margin, the gap and the part of the next card that shows that the row scrolls. */
 const WIDE_CARD_INSET = 64;
 const TABLET_CARD_SCALE = 1.2;
+const LARGE_TEXT_CARD_SCALE = 1.4;
 
 /** The size of a Continue Watching card. */
 export function useWideCardSize(): { width: number; height: number } {
@@ -15,5 +17,7 @@ export function useWideCardSize(): { width: number; height: number } {
 }
 
 export function useCardWidth(type: MediaItem['type']): number {
-    return Math.round(ARTWORK_SHAPES[type].cardWidth * (useIsTablet() ? TABLET_CARD_SCALE : 1));
+    const windowScale = useIsTablet() ? TABLET_CARD_SCALE : 1;
+    const scale = useIsLargeText() ? LARGE_TEXT_CARD_SCALE : windowScale;
+    return Math.round(ARTWORK_SHAPES[type].cardWidth * scale);
 }

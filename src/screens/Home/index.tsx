@@ -1,11 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import Settings from 'lucide-react-native/icons/settings';
 import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { BlurredArtwork } from '@/components/BlurredArtwork';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { LargeTitleBar } from '@/components/LargeTitleBar';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -15,24 +13,23 @@ import { librariesQuery } from '@/store/api/library';
 import { refetchServerQueries } from '@/store/api/refetchServerQueries';
 import { useServerQuery } from '@/store/api/useServerQuery';
 import { useAppDispatch } from '@/store/hooks';
-import type { ScreenProps } from '../navigation/types';
 import { useActiveServer, useIsOnline } from '../shared/servers/ActiveServerContext';
 import { QueryErrorBanner } from '../shared/servers/QueryErrorBanner';
 import { QueryErrorState } from '../shared/servers/QueryErrorState';
-import { ServerChip } from '../shared/servers/ServerChip';
 import { ServerStatusBanner } from '../shared/servers/ServerStatusBanner';
 import { useItemMenu } from '../shared/video-items/useItemMenu';
 import { VideoItemMenu } from '../shared/video-items/VideoItemMenu';
 import { CardRow } from './CardRow';
 import { getWideArtworkPath } from './ContinueWatchingCard';
 import { ContinueWatchingRow } from './ContinueWatchingRow';
+import { HomeActions } from './HomeActions';
 import { RecentlyAddedRow } from './RecentlyAddedRow';
 import { RowSkeleton } from './RowSkeleton';
 import { sectionStyles } from './Section';
 
 const GLOW_HEIGHT = 400;
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+export function HomeScreen(): ReactNode {
     const dispatch = useAppDispatch();
     const server = useActiveServer();
     const isOnline = useIsOnline();
@@ -109,21 +106,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         );
     }
 
-    const actions = (
-        <>
-            <ServerChip isOnGlow={glowPath !== null} />
-            <IconButton
-                icon={Settings}
-                label={t('home.settings')}
-                variant={glowPath === null ? 'surface' : 'glow'}
-                onPress={() => navigation.navigate('Settings')}
-            />
-        </>
-    );
-
     return (
         <Screen
-            header={<LargeTitleBar title={t('home.title')} actions={actions} />}
+            header={
+                <LargeTitleBar
+                    title={t('home.title')}
+                    actions={<HomeActions hasGlow={glowPath !== null} />}
+                />
+            }
             background={<BlurredArtwork path={glowPath} height={GLOW_HEIGHT} />}
         >
             <ScreenScrollView
