@@ -32,7 +32,7 @@ function createCue(event: Fields, style: Fields | undefined, topAlignments: stri
 }
 
 export function isAss(lines: string[]): boolean {
-    return lines.some(line => /^\[events\]$/i.test(line));
+    return lines.some(line => /^Dialogue:[^,]*, ?\d+:\d/.test(line));
 }
 
 /** Reads the dialogue of an ASS or SSA file, and only italics and top alignment from its styles. */
@@ -41,7 +41,7 @@ export function readAssCues(lines: string[]): RawCue[] {
     const topAlignments = TOP_ALIGNMENTS[isSsa ? 'ssa' : 'ass'];
     const styles = new Map<string | undefined, Fields>();
     const cues: RawCue[] = [];
-    let fieldNames: string[] = [];
+    let fieldNames = parseFormat(DEFAULT_FORMAT);
 
     for (const line of lines) {
         const [, type, content = ''] = /^(Format|Style|Dialogue):(.*)$/.exec(line) ?? [];

@@ -8,5 +8,5 @@ export const Card = styled.View`
     max-height: 100%;
     overflow: hidden;
     border-radius: ${RADIUS.xl}px;
-    background-color: ${({ theme }) => theme.colors.miniPlayerBackground};
+    background-color: ${({ theme }) => theme.colors.surfaceElevated};
 `;

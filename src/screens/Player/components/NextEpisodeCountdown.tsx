@@ -24,10 +24,13 @@ import { SafeFrame } from './SafeFrame';
 import { Shade } from './Shade';
 import { Subtitles } from './Subtitles';
 
+const styles = StyleSheet.create({
+    columns: { flexDirection: 'row', gap: SPACING.sm },
+});
+
 const Panel = styled(Card)`
-    position: absolute;
-    right: 0;
-    bottom: ${SPACING.sm}px;
+    margin-bottom: ${SPACING.sm}px;
+    align-self: flex-end;
 `;
 
 const Content = styled.View`
@@ -85,8 +88,10 @@ export function NextEpisodeCountdown({ episode, onCancel }: NextEpisodeCountdown
             <Shade />
             <SafeFrame>
                 <CloseButton />
-                <View style={layers.flexible}>
-                    <Subtitles isHidden={false} />
+                <View style={[layers.flexible, styles.columns]}>
+                    <View style={layers.flexible}>
+                        <Subtitles isHidden={false} />
+                    </View>
                     <Panel>
                         <ScrollView alwaysBounceVertical={false}>
                             <Content>

@@ -35,13 +35,20 @@ export function PlayerOverlay({ markers, onPlayNextEpisode }: PlayerOverlayProps
     const settingsSheet = useSheet();
     const [isInfoVisible, setIsInfoVisible] = useState(false);
     const [isScrubbing, setIsScrubbing] = useState(false);
-    const controls = useControlsVisibility(
-        session.isPaused || !isStreamLoaded(session) || isScrubbing || isInfoVisible,
-    );
     const isSheetVisible = trackSheet.isVisible || settingsSheet.isVisible;
+    const isInUse = isScrubbing || isInfoVisible || isSheetVisible;
+    const controls = useControlsVisibility(isInUse || session.isPaused || !isStreamLoaded(session));
     const hasTimeline = controls.isVisible && !isSheetVisible;
     const hasButtons = hasTimeline && !isScrubbing;
     const hasPrompts = !isScrubbing && !isInfoVisible && isStreamLoaded(session);
+
+    /** Sees each touch on a control, and returns false to leave the touch to that control. */
+    function restartHideDelay(): boolean {
+        if (controls.isVisible) {
+            controls.show();
+        }
+        return false;
+    }
 
     function handleTap(): void {
         if (isInfoVisible) {
@@ -57,7 +64,7 @@ export function PlayerOverlay({ markers, onPlayNextEpisode }: PlayerOverlayProps
         <>
             <GestureLayer isAccessible={!controls.isVisible} onTap={handleTap} />
             {hasTimeline && <Shade />}
-            <View style={layers.fill} onTouchStart={controls.isVisible ? controls.show : undefined}>
+            <View style={layers.fill} onStartShouldSetResponderCapture={restartHideDelay}>
                 <SafeFrame>
                     {hasButtons && (
                         <TopBar
@@ -66,7 +73,7 @@ export function PlayerOverlay({ markers, onPlayNextEpisode }: PlayerOverlayProps
                         />
                     )}
                     <View style={layers.flexible}>
-                        <Subtitles isHidden={isScrubbing} />
+                        <Subtitles isHidden={isScrubbing || isInfoVisible} />
                         {hasPrompts && <SkipButton markers={markers} />}
                         {hasPrompts && session.stallCount >= STALL_COUNT_FOR_PROMPT && (
                             <StallPrompt />
