@@ -25,7 +25,7 @@ async function loadImage({ uri, headers, cache }: ImageSource): Promise<Blob> {
         throw new Error(`The image ${uri} returned status ${response.status}`);
     }
     const image = await response.blob();
-    await set(uri, image, imageStore);
+    void set(uri, image, imageStore);
     return image;
 }
 
