@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { findVideoProps, loadVideo, playVideoTo } from '../fakes/fakeViews';
@@ -34,6 +35,18 @@ describe('controls', () => {
         await press('Play faster');
 
         expect(await findVideoProps()).toMatchObject({ rate: 1.25, resizeMode: 'cover' });
+    });
+
+    it('include Android Back, which returns to Detail', async () => {
+        const addListener = jest.spyOn(BackHandler, 'addEventListener');
+        await renderSignedInApp('jellyfin');
+        await press(`Resume ${DEMO_ITEMS.inProgressMovie.title}`);
+        await loadVideo();
+        const [, handleBack] = addListener.mock.lastCall!;
+
+        act(() => void handleBack({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+        expect(await screen.findByRole('button', { name: 'Mark as watched' })).toBeOnTheScreen();
     });
 
     it('skip the intro', async () => {

@@ -237,6 +237,15 @@ describe('a stall', () => {
         expect(getSession().failure).toEqual({ kind: 'stalled' });
     });
 
+    it('ends when the position advances', async () => {
+        const { controller, getSession } = await playVideo();
+        controller.playerEvents.onBuffer({ isBuffering: true });
+
+        emitProgress(controller, 240_100);
+
+        expect(getSession().state).toBe('playing');
+    });
+
     it('has no timeout while paused', async () => {
         const { controller, getSession } = await playVideo();
         controller.playerEvents.onBuffer({ isBuffering: true });

@@ -108,11 +108,16 @@ export function createVideoController(options: VideoControllerOptions): VideoCon
     }
 
     function handleProgress(positionMs: number, bufferedPositionMs: number): void {
+        const previousPositionMs = timeline.getValue().positionMs;
         if (
             !isStreamLoaded(getSession()) ||
             !timeline.acceptProgress(positionMs, bufferedPositionMs)
         ) {
             return;
+        }
+        // iOS sends buffering events in no fixed order, so a moving position also ends buffering.
+        if (timeline.getValue().positionMs > previousPositionMs) {
+            dispatch({ type: 'bufferingChanged', isBuffering: false });
         }
         if (!getSession().isPaused) {
             streams.getReports()?.reportProgress();

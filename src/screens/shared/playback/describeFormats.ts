@@ -15,6 +15,9 @@ import {
     formatVersionName,
 } from '@/localisation/formatVideo';
 
+/** A version named like "1080p" or "4K HDR" repeats what its formats already say. */
+const RESOLUTION_NAME = /^(\d{3,4}p|\dK)( HDR)?$/i;
+
 const AUDIO_PROFILE_NAMES = { atmos: 'Atmos', dtsHd: 'DTS-HD' };
 
 /** For example "4K HEVC · HDR10+". */
@@ -28,7 +31,7 @@ export function describeFile({ name, container, bitrateKbps, sizeBytes }: MediaV
         container.toUpperCase(),
         bitrateKbps && formatBitrate(bitrateKbps),
         sizeBytes && formatFileSize(sizeBytes),
-        name,
+        name && !RESOLUTION_NAME.test(name) && name,
     ]);
 }
 
