@@ -1,5 +1,6 @@
 import type { LibraryClient, MediaServerClient } from '../MediaServerClient';
 import type { ClientContext, ServerConnection } from '../ServerConnection';
+import { createFavoriteWriter } from './createFavoriteWriter';
 import { createItemReader, type ItemReader } from './createItemReader';
 import { getItemsInProgress, getNextUp, getRecentlyAdded } from './home';
 import { getImageSource } from './images';
@@ -34,12 +35,13 @@ export function createJellyfinClient(
     context: ClientContext,
 ): MediaServerClient {
     const readItem = createItemReader(connection);
+    const favorites = createFavoriteWriter(connection);
     return {
         library: createLibraryClient(connection, readItem),
         search: createSearchClient(connection),
-        music: createMusicClient(connection),
+        music: createMusicClient(connection, favorites),
         playback: createPlaybackClient(connection, context),
-        progress: createProgressClient(connection, readItem),
+        progress: createProgressClient(connection, readItem, favorites),
         getImageSource: (path, widthPx) => getImageSource(connection, path, widthPx),
         async signOut() {
             await connection.request({ method: 'POST', path: '/Sessions/Logout' });

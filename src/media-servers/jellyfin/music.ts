@@ -4,10 +4,11 @@ import { orderByIds } from '../listRules';
 import type { MusicClient, TrackFilter } from '../MediaServerClient';
 import type { RequestOptions } from '../sendRequest';
 import type { ServerConnection } from '../ServerConnection';
+import type { FavoriteWriter } from './createFavoriteWriter';
 import { CONTENT_QUERIES } from './lists';
 import { getLyrics } from './lyrics';
 import { createPlaylistMethods } from './playlists';
-import { formatPath, LIST_FIELDS, requestItems, requestPage, TRACK_QUERY } from './requestItems';
+import { LIST_FIELDS, requestItems, requestPage, TRACK_QUERY } from './requestItems';
 
 const MOST_PLAYED_FIRST = {
     sortBy: 'PlayCount,SortName,DateCreated',
@@ -42,7 +43,10 @@ async function getTracks(connection: ServerConnection, trackIds: string[]): Prom
     return orderByIds(await requestItems(connection, 'track', request), trackIds);
 }
 
-export function createMusicClient(connection: ServerConnection): MusicClient {
+export function createMusicClient(
+    connection: ServerConnection,
+    favorites: FavoriteWriter,
+): MusicClient {
     return {
         ...createPlaylistMethods(connection),
 
@@ -79,10 +83,7 @@ export function createMusicClient(connection: ServerConnection): MusicClient {
             return requestPage(connection, 'track', createTrackRequest({ ...query, ...range }));
         },
 
-        async setFavorite(trackId, isFavorite) {
-            const path = formatPath`/UserFavoriteItems/${trackId}`;
-            await connection.request({ method: isFavorite ? 'POST' : 'DELETE', path });
-        },
+        setFavorite: favorites.setFavorite,
 
         getLyrics: trackId => getLyrics(connection, trackId),
     };

@@ -9,6 +9,7 @@ import type { DelayedProgress, ProgressClient, ProgressReport } from '../MediaSe
 import { getErrorKind } from '../MediaServerError';
 import { readNumber, readRecord } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
+import type { FavoriteWriter } from './createFavoriteWriter';
 import type { ItemReader } from './createItemReader';
 import { mapProgress } from './mapItem';
 import { formatPath } from './requestItems';
@@ -117,11 +118,12 @@ async function saveDelayedProgress(
 export function createProgressClient(
     connection: ServerConnection,
     readItem: ItemReader,
+    favorites: FavoriteWriter,
 ): ProgressClient {
     return {
         getProgress: async itemId => mapProgress(await readItem(itemId)),
         async sendReport(report) {
-            await sendReport(connection, report);
+            await favorites.keepFavorite(report, () => sendReport(connection, report));
             return { terminationMessage: null };
         },
         saveDelayedProgress: progress => saveDelayedProgress(connection, progress),

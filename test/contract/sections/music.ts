@@ -117,6 +117,22 @@ export function describeMusic(getContract: GetContract): void {
         expect(items.some(track => track.id === id && track.isFavorite)).toBe(isFavorite);
     });
 
+    it('keeps a favorite that is set while its track plays', async () => {
+        const { client, tracks } = getContract();
+        const track = getElement(tracks, 0);
+        addCleanup(() => client.music.setFavorite(track.id, false));
+        await client.music.setFavorite(track.id, false);
+        const { session } = await client.playback.openAudioStream(track, 'original');
+        const report = { session, positionMs: 1_000, durationMs: track.durationMs };
+        await client.progress.sendReport({ ...report, event: 'start' });
+
+        await client.music.setFavorite(track.id, true);
+        await client.progress.sendReport({ ...report, event: 'progress' });
+        await client.progress.sendReport({ ...report, event: 'stop' });
+
+        expect(await client.music.getTracks([track.id])).toMatchObject([{ isFavorite: true }]);
+    });
+
     it('returns lyrics for the tracks that have them, and null for the others', async () => {
         const { client } = getContract();
         const tracks = await findTracks({ order: 'mostPlayed' });

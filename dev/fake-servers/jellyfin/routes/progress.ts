@@ -90,11 +90,21 @@ function stopPlayback({ user, item, positionMs, body }: Report): void {
 
 export function createProgressRouter(state: ServerState): Router {
     const router = Router();
+    const playbacksByUser = new Map<UserState, { item: DemoItem; isFavorite: boolean }>();
+
+    /** Like the real server, a report writes back the favorite flag from the start of playback. */
+    function revertFavorite({ user, item }: Pick<Report, 'user' | 'item'>): void {
+        const playback = playbacksByUser.get(user);
+        if (item && playback?.item === item) {
+            user.setItemState(item, { isFavorite: playback.isFavorite });
+        }
+    }
 
     router.post('/Sessions/Playing', (request, response) => {
         const { user, item } = readReport(state, request);
         if (item) {
             countPlay(user, item);
+            playbacksByUser.set(user, { item, isFavorite: user.getItemState(item).isFavorite });
         }
         response.sendStatus(204);
     });
@@ -103,6 +113,7 @@ export function createProgressRouter(state: ServerState): Router {
         const { user, item, positionMs } = readReport(state, request);
         if (item && positionMs !== undefined) {
             savePosition(user, item, positionMs);
+            revertFavorite({ user, item });
         }
         response.sendStatus(204);
     });
@@ -110,6 +121,8 @@ export function createProgressRouter(state: ServerState): Router {
     router.post('/Sessions/Playing/Stopped', (request, response) => {
         const report = readReport(state, request);
         stopPlayback(report);
+        revertFavorite(report);
+        playbacksByUser.delete(report.user);
         state.openTranscodeIds.delete(report.body.PlaySessionId ?? '');
         response.sendStatus(204);
     });
