@@ -7,6 +7,7 @@ import {
     openAlbum,
     seekToRatio,
     startDrag,
+    startSwipe,
     waitUntilAudible,
 } from './musicPlayback';
 
@@ -35,7 +36,7 @@ test('plays a FLAC 24/96 file into the next track', async ({ page }) => {
 test('plays the queue in the order that a drag gave it', async ({ page }) => {
     await press(page, 'Queue');
 
-    await startDrag(page.getByTestId('reorder-3'), { y: -2 * QUEUE_ROW_HEIGHT });
+    await startDrag(page.getByTestId('reorder-3'), -2 * QUEUE_ROW_HEIGHT);
     await page.mouse.up();
 
     await expect(getQueueRows(page).nth(1)).toContainText('Greenhouse Pressure');
@@ -46,19 +47,14 @@ test('plays the queue in the order that a drag gave it', async ({ page }) => {
 test('removes a queue entry with a swipe', async ({ page }) => {
     await press(page, 'Queue');
 
-    await getQueueRows(page)
-        .nth(2)
-        .dragTo(getQueueRows(page).nth(2), {
-            sourcePosition: { x: 260, y: 29 },
-            targetPosition: { x: 60, y: 29 },
-            steps: 12,
-        });
+    await startSwipe(getQueueRows(page).nth(2), 150);
+    await page.mouse.up();
 
     await expect(getNowPlaying(page).getByText('Hands Like Petals')).toBeHidden();
 });
 
 test('keeps playing after Now Playing is dragged down', async ({ page }) => {
-    await startDrag(page.getByText('Playing from'), { y: 300 });
+    await startDrag(page.getByText('Playing from'), 300);
     await page.mouse.up();
 
     await expect(getNowPlaying(page)).toBeHidden();

@@ -3,6 +3,14 @@ import { press } from './fixtures';
 
 const DRAG_STEP_COUNT = 12;
 
+async function getCenter(target: Locator): Promise<{ x: number; y: number }> {
+    const box = await target.boundingBox();
+    if (!box) {
+        throw new Error(`${target} is not visible`);
+    }
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
 export function getNowPlaying(page: Page): Locator {
     return page.getByRole('dialog', { name: 'Now Playing' });
 }
@@ -38,28 +46,27 @@ export async function waitUntilAudible(page: Page, title: string): Promise<void>
 }
 
 /** Presses the center of `target` and moves the pointer, without releasing it. */
-export async function startDrag(
-    target: Locator,
-    distance: { x?: number; y?: number },
-): Promise<void> {
+export async function startDrag(target: Locator, distanceY: number): Promise<void> {
     const { mouse } = target.page();
     await target.hover();
-    const box = await target.boundingBox();
-    if (!box) {
-        throw new Error(`${target} is not visible`);
-    }
+    const { x, y } = await getCenter(target);
     await mouse.down();
     // The row is lifted after a short hold, which leaves nothing in the page to wait for.
     await target.page().waitForTimeout(600);
-    await mouse.move(
-        box.x + box.width / 2 + (distance.x ?? 0),
-        box.y + box.height / 2 + (distance.y ?? 0),
-        { steps: DRAG_STEP_COUNT },
-    );
+    await mouse.move(x, y + distanceY, { steps: DRAG_STEP_COUNT });
 }
 
 export async function seekToRatio(page: Page, ratio: number): Promise<void> {
     const slider = page.getByRole('slider', { name: 'Track position' });
     const width = (await slider.boundingBox())?.width ?? 0;
     await slider.click({ position: { x: width * ratio, y: 22 } });
+}
+
+/** Moves the pointer to the left across a queue row, without releasing it. */
+export async function startSwipe(row: Locator, distance: number): Promise<void> {
+    const { mouse } = row.page();
+    await row.hover();
+    const { x, y } = await getCenter(row);
+    await mouse.down();
+    await mouse.move(x - distance, y, { steps: DRAG_STEP_COUNT });
 }

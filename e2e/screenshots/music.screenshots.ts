@@ -7,6 +7,7 @@ import {
     openAlbum,
     seekToRatio,
     startDrag,
+    startSwipe,
     waitUntilAudible,
 } from '../musicPlayback';
 import { test } from './fixtures';
@@ -48,8 +49,11 @@ test('album and Now Playing', async ({ page, jellyfin, capture }) => {
     await pressInNowPlaying(page, 'Pause');
     await pressInNowPlaying(page, 'Queue');
     await capture('music-queue');
-    await startDrag(page.getByTestId('reorder-4'), { y: -40 });
+    await startDrag(page.getByTestId('reorder-4'), -40);
     await capture('music-queue-reordering');
+    await page.mouse.up();
+    await startSwipe(getNowPlaying(page).getByRole('button', { name: /^Ultrabloom/ }), 90);
+    await capture('music-queue-removing');
     await page.mouse.up();
     await pressInNowPlaying(page, 'Clear queue');
     await capture('music-queue-clear');

@@ -36,7 +36,7 @@ export const music = {
     clearQueue: {
         title: 'Clear the queue?',
         message: 'The music stops, and every track is removed from the queue.',
-        confirm: 'Clear',
+        confirm: 'Clear all',
     },
     toasts: {
         playingNext: 'Playing next',

@@ -44,6 +44,16 @@ describe('a stall', () => {
     });
 });
 
+it('gives no notice of a failure during a pause', async () => {
+    const setup = await playUntil(42_000);
+    setup.controller.pause();
+    setup.server.errorKind = 'unreachable';
+
+    await failPlayback(setup, 1);
+
+    expect(setup.notices).toEqual([]);
+});
+
 describe('a network change', () => {
     it('continues at the same position on the new address', async () => {
         const { server, network, fakePlayer } = await playUntil(42_000);

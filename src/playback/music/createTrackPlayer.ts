@@ -214,7 +214,10 @@ export function createTrackPlayer(
         if (!attempt || !resolved) {
             return;
         }
-        if (event.type === 'error') {
+        if (event.type === 'error' && isPaused()) {
+            // The next Play opens a new stream.
+            unloadTrack();
+        } else if (event.type === 'error') {
             void recoverFromError(attempt, resolved);
         } else if (event.type === 'end') {
             updateState({ positionMs: resolved.track.durationMs });

@@ -30,7 +30,7 @@ import { TrackRow } from '../shared/music/TrackRow';
 import { usePlayMusic, type FetchTrackPage } from '../shared/music/usePlayMusic';
 import { useActiveClient, useIsOnline } from '../shared/servers/ActiveServerContext';
 
-const BACKDROP_HEIGHT = 308;
+export const BACKDROP_HEIGHT = 308;
 const TITLE_REVEAL_OFFSET = BACKDROP_HEIGHT - 140;
 
 const Section = styled.View`

@@ -5,7 +5,7 @@ import { useServerQuery } from '@/store/api/useServerQuery';
 import type { ScreenProps } from '../navigation/types';
 import { CollectionPlaceholder } from '../shared/music/CollectionPlaceholder';
 import { StatusBanners } from '../shared/music/StatusBanners';
-import { ArtistContent } from './ArtistContent';
+import { ArtistContent, BACKDROP_HEIGHT } from './ArtistContent';
 
 const TOP_TRACK_COUNT = 5;
 
@@ -18,7 +18,13 @@ export function ArtistScreen({ route }: ScreenProps<'Artist'>): ReactNode {
     const refetch = () => Promise.all([detail.refetch(), albums.refetch(), topTracks.refetch()]);
 
     if (!detail.data || !albums.data || !topTracks.data) {
-        return <CollectionPlaceholder errorKind={errorKind} onRetry={refetch} />;
+        return (
+            <CollectionPlaceholder
+                errorKind={errorKind}
+                backdropHeight={BACKDROP_HEIGHT}
+                onRetry={refetch}
+            />
+        );
     }
     return (
         <ArtistContent

@@ -13,8 +13,6 @@ import { useSideMargin } from './useSideMargin';
 
 /** Half the interval of progress events, so that a line is as often early as late. */
 const LOOKAHEAD_MS = 500;
-/** Leaves room for the line before the active one. */
-const ACTIVE_LINE_OFFSET = 104;
 const USER_SCROLL_HOLD_MS = 4_000;
 
 const styles = StyleSheet.create({
@@ -75,18 +73,16 @@ export function LyricLines({ lines }: { lines: LyricLine[] }): ReactNode {
 
     const scrollToActiveLine = useCallback((isAnimated: boolean) => {
         if (Date.now() - userScrolledAtRef.current > USER_SCROLL_HOLD_MS) {
-            const lineOffset = lineOffsetsRef.current.get(activeIndexRef.current) ?? 0;
-            scrollViewRef.current?.scrollTo({
-                y: Math.max(lineOffset - ACTIVE_LINE_OFFSET, 0),
-                animated: isAnimated,
-            });
+            // The line before the active one stays in view.
+            const y = lineOffsetsRef.current.get(activeIndexRef.current - 1) ?? 0;
+            scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
         }
     }, []);
 
     const saveLineOffset = useCallback(
         (index: number, event: LayoutChangeEvent) => {
             lineOffsetsRef.current.set(index, event.nativeEvent.layout.y);
-            if (index === activeIndexRef.current) {
+            if (index === activeIndexRef.current - 1) {
                 scrollToActiveLine(false);
             }
         },

@@ -1,21 +1,20 @@
 import Menu from 'lucide-react-native/icons/menu';
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, useEffect, type ReactNode } from 'react';
 import { Pressable, type AccessibilityActionEvent } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { SharedValue } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import styled, { useTheme } from 'styled-components/native';
 import { Artwork } from '@/components/Artwork';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { t } from '@/localisation';
-import { MIN_TOUCH_SIZE, RADIUS, ROW_INSET, SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
 import { LevelIndicator } from '../shared/music/LevelIndicator';
 import { formatTrackArtist, formatTrackTitle } from '../shared/music/trackLabels';
 import { useLoadedTrack, useMusicController } from '../shared/music/useMusicState';
 import { useIsOnline } from '../shared/servers/ActiveServerContext';
-
-const REMOVE_ACTION_WIDTH = 96;
+import { REMOVE_ACTION_WIDTH, RemoveAction } from './RemoveAction';
 
 const ACCESSIBILITY_ACTIONS = (['moveUp', 'moveDown', 'remove'] as const).map(name => ({
     name,
@@ -29,21 +28,11 @@ const Handle = styled(Pressable)`
     justify-content: center;
 `;
 
-const RemoveAction = styled.View`
-    width: ${REMOVE_ACTION_WIDTH}px;
-    margin: ${SPACING.xxs}px ${ROW_INSET}px ${SPACING.xxs}px 0;
-    align-items: center;
-    justify-content: center;
-    border-radius: ${RADIUS.lg}px;
-    background-color: ${({ theme }) => theme.colors.dangerSubtle};
-`;
-
-function renderRemoveAction(): ReactNode {
-    return (
-        <RemoveAction aria-hidden>
-            <Icon icon={Trash} color="danger" />
-        </RemoveAction>
-    );
+function renderRemoveAction(
+    _progress: SharedValue<number>,
+    translationX: SharedValue<number>,
+): ReactNode {
+    return <RemoveAction translationX={translationX} />;
 }
 
 interface QueueRowProps {

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectQueue } from '@/store/music-queue';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { useCurrentTrack } from '../shared/music/useMusicState';
+import { BottomFade } from './BottomFade';
 import { CoverView } from './CoverView';
 import { LyricsView } from './LyricsView';
 import { NowPlayingHeader } from './NowPlayingHeader';
@@ -29,7 +30,8 @@ import { useSlideTransition, type SlideControls } from './useSlideTransition';
 
 type ViewName = 'cover' | 'queue' | 'lyrics';
 
-const GLOW_HEIGHT_RATIO = 0.9;
+/** Behind the queue and the lyrics, the glow ends above their `BottomFade`. */
+const GLOW_HEIGHT_RATIOS = { cover: 0.9, queue: 0.66, lyrics: 0.66 };
 
 const styles = StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden' },
@@ -80,13 +82,17 @@ function NowPlayingContent({
     const [view, setView] = useState<ViewName>('cover');
     const goBack = view === 'cover' ? slide.dismiss : () => setView('cover');
 
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            goBack();
-            return true;
-        });
-        return () => subscription.remove();
+    const handleBackPress = useEffectEvent(() => {
+        goBack();
+        return true;
     });
+
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+            handleBackPress(),
+        );
+        return () => subscription.remove();
+    }, []);
 
     function toggleView(name: ViewName): void {
         setView(view === name ? 'cover' : name);
@@ -96,7 +102,7 @@ function NowPlayingContent({
         <>
             <BlurredArtwork
                 path={track?.posterPath ?? null}
-                height={height * GLOW_HEIGHT_RATIO}
+                height={height * GLOW_HEIGHT_RATIOS[view]}
                 isDimmed={view !== 'cover'}
             />
             <Column
@@ -117,6 +123,7 @@ function NowPlayingContent({
                     )}
                     {view === 'queue' && <QueueView queue={queue} />}
                     {view === 'lyrics' && <LyricsView track={track} lyrics={lyrics} />}
+                    {view !== 'cover' && <BottomFade />}
                 </Body>
                 <Controls $margin={margin}>
                     <PositionBar durationMs={track?.durationMs ?? 0} />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { MediaRowSkeleton } from '@/components/MediaRowSkeleton';
 import { ScreenBody } from '@/components/ScreenBody';
@@ -13,6 +14,10 @@ import { CollectionScreen } from './CollectionScreen';
 
 const ROW_COUNT = 6;
 
+const styles = StyleSheet.create({
+    underHeader: { paddingTop: 0 },
+});
+
 const Line = styled(Skeleton)`
     margin: ${SPACING.xxs}px 0;
 `;
@@ -23,14 +28,32 @@ const Buttons = styled.View`
     justify-content: space-between;
 `;
 
+const Backdrop = styled(Skeleton)`
+    margin-bottom: ${SPACING.md}px;
+`;
+
+function CoverSkeleton(): ReactNode {
+    return (
+        <CollectionHeader
+            cover={<Skeleton width={COVER_SIZE} height={COVER_SIZE} radius={RADIUS.xl} />}
+            title={<Line width="55%" height={22} />}
+        >
+            <Line width="35%" height={14} />
+        </CollectionHeader>
+    );
+}
+
 interface CollectionPlaceholderProps {
     errorKind: MediaServerErrorKind | null;
+    /** Reserves a backdrop of this height, from the screen's top edge, in place of a cover. */
+    backdropHeight?: number;
     onRetry(): void;
 }
 
 /** The whole screen while there is nothing to show: a skeleton, or the failure. */
 export function CollectionPlaceholder({
     errorKind,
+    backdropHeight,
     onRetry,
 }: CollectionPlaceholderProps): ReactNode {
     if (errorKind !== null) {
@@ -45,16 +68,13 @@ export function CollectionPlaceholder({
 
     return (
         <CollectionScreen>
-            <ScreenBody>
+            <ScreenBody style={backdropHeight ? styles.underHeader : undefined}>
                 <SkeletonGroup>
-                    <CollectionHeader
-                        cover={
-                            <Skeleton width={COVER_SIZE} height={COVER_SIZE} radius={RADIUS.xl} />
-                        }
-                        title={<Line width="55%" height={22} />}
-                    >
-                        <Line width="35%" height={14} />
-                    </CollectionHeader>
+                    {backdropHeight ? (
+                        <Backdrop width="100%" height={backdropHeight - SPACING.md} radius={0} />
+                    ) : (
+                        <CoverSkeleton />
+                    )}
                     <Buttons>
                         <Skeleton width="49%" height={50} radius={RADIUS.lg} />
                         <Skeleton width="49%" height={50} radius={RADIUS.lg} />
