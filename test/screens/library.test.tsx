@@ -88,6 +88,17 @@ describe('Library', () => {
         expect(await findCard('9 Floors Down')).toHaveAccessibleName(/Watched$/);
     });
 
+    it('updates the mark of a movie that is marked as watched from its card', async () => {
+        await openLibrary('jellyfin');
+
+        fireEvent(await findCard('Aphelion Drift'), 'longPress');
+        await press(/^Mark as watched/i);
+
+        expect(
+            await screen.findByRole('button', { name: /^Aphelion Drift.*Watched$/ }),
+        ).toBeOnTheScreen();
+    });
+
     it('hides watched movies with the unwatched filter', async () => {
         await openLibrary('jellyfin');
 
@@ -159,6 +170,16 @@ describe('Library', () => {
         await waitFor(() =>
             expect(getMovieTitles()).toContainEqual(expect.stringMatching(/Tender/)),
         );
+    });
+
+    it('stops showing the stored items of a library that has become forbidden', async () => {
+        const { server, restart } = await openLibrary('jellyfin');
+        server.setFault({ type: 'status', status: 403, path: LIST_PATH });
+
+        await restart();
+        await press('Library', 'tab');
+
+        expect(await screen.findByText('Not available')).toBeOnTheScreen();
     });
 
     it('says what to do on a server without libraries', async () => {

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { loadSearchIndex } from '@/store/offline-cache/loadSearchIndex';
 import { findIndexedItems } from '@/store/offline-cache/searchIndex';
@@ -12,6 +13,8 @@ export function useSearchResults(typedText: string | null): SearchResults {
     const isOnline = useIsOnline();
     const text = useDebouncedText(typedText);
     const serverResults = useServerSearch(useActiveClient().search, isOnline ? text : null);
+    // A result's watched mark can change while its own screen is open.
+    useFocusEffect(serverResults.retry);
     const offlineIndex = useOfflineData(loadSearchIndex);
     const cachedItems = useMemo(
         () => (offlineIndex && text !== null ? findIndexedItems(offlineIndex, text) : null),

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { SEARCH_GROUPS, type MediaItem, type SearchGroup } from '@/domain/items';
 import type { SearchClient } from '@/media-servers/MediaServerClient';
 import { getErrorKind, type MediaServerErrorKind } from '@/media-servers/MediaServerError';
@@ -52,11 +52,12 @@ export function useServerSearch(client: SearchClient, text: string | null): Sear
         return () => controller.abort();
     }, [client, request]);
 
+    const retry = useCallback(() => setRetryCount(count => count + 1), []);
     const currentOutcomes = Object.values(outcomes).filter(outcome => outcome.request === request);
     return {
         itemsByGroup: new Map(SEARCH_GROUPS.map(group => [group, outcomes[group]?.items ?? []])),
         isLoading: currentOutcomes.length < SEARCH_GROUPS.length,
         errorKind: currentOutcomes.find(outcome => outcome.errorKind !== null)?.errorKind ?? null,
-        retry: () => setRetryCount(count => count + 1),
+        retry,
     };
 }

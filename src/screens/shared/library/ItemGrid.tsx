@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native';
 import { MediaCard } from '@/components/MediaCard';
 import { MediaCardSkeleton } from '@/components/MediaCardSkeleton';
 import { useIsLargeText } from '@/components/useIsLargeText';
-import type { MediaItem } from '@/domain/items';
+import { isVideoItem, type MediaItem } from '@/domain/items';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { INDEX_WIDTH } from '../paging/AlphabetIndex';
 import { IndexedList, type IndexedListProps } from '../paging/IndexedList';
 import { needsIndex } from '../paging/ItemList';
 import { useIsOnline } from '../servers/ActiveServerContext';
 import { useOpenCard } from '../useOpenCard';
+import { useItemMenu } from '../video-items/useItemMenu';
+import { VideoItemMenu } from '../video-items/VideoItemMenu';
 import { COLUMN_GAP, ROW_GAP, useGridLayout, type GridItemType } from './gridLayout';
 
 const styles = StyleSheet.create({
@@ -22,6 +24,8 @@ interface ItemGridProps extends Pick<IndexedListProps, 'list' | 'header' | 'empt
 
 export function ItemGrid({ itemType, ...listProps }: ItemGridProps): ReactNode {
     const openCard = useOpenCard();
+    const menu = useItemMenu();
+    const openMenu = menu.open;
     const isOffline = !useIsOnline();
     const isLargeText = useIsLargeText();
     const rightMargin = needsIndex(listProps.list, isLargeText)
@@ -36,10 +40,11 @@ export function ItemGrid({ itemType, ...listProps }: ItemGridProps): ReactNode {
                 width={cardWidth}
                 isOffline={isOffline}
                 onPress={openCard}
+                onLongPress={isVideoItem(item) ? openMenu : undefined}
                 style={styles.card}
             />
         ),
-        [cardWidth, isOffline, openCard],
+        [cardWidth, isOffline, openCard, openMenu],
     );
     const renderPlaceholder = useCallback(
         () => <MediaCardSkeleton type={itemType} width={cardWidth} style={styles.card} />,
@@ -47,13 +52,16 @@ export function ItemGrid({ itemType, ...listProps }: ItemGridProps): ReactNode {
     );
 
     return (
-        <IndexedList
-            {...listProps}
-            renderItem={renderCard}
-            renderPlaceholder={renderPlaceholder}
-            columnCount={columnCount}
-            paddingLeft={SCREEN_MARGIN}
-            paddingRight={rightMargin - COLUMN_GAP}
-        />
+        <>
+            <IndexedList
+                {...listProps}
+                renderItem={renderCard}
+                renderPlaceholder={renderPlaceholder}
+                columnCount={columnCount}
+                paddingLeft={SCREEN_MARGIN}
+                paddingRight={rightMargin - COLUMN_GAP}
+            />
+            <VideoItemMenu menu={menu} />
+        </>
     );
 }

@@ -6,6 +6,7 @@ import { useScreenInsets } from '@/components/ScreenContext';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { useIsLargeText } from '@/components/useIsLargeText';
 import type { MediaItem } from '@/domain/items';
+import { isAccessLost } from '@/store/api/defineServerQuery';
 import { SPACING } from '@/theme/layout';
 import { QueryErrorState } from '../servers/QueryErrorState';
 import { AlphabetIndex } from './AlphabetIndex';
@@ -89,8 +90,9 @@ function IndexedItems({
 /** The content of a tab's root screen: a list with its alphabet index, or its empty or error state. */
 export function IndexedList(props: IndexedListProps): ReactNode {
     const { key, totalCount, errorKind, refetch } = props.list.source;
+    const hasFailed = totalCount === null ? errorKind !== null : isAccessLost(errorKind);
 
-    if (totalCount === 0 || (totalCount === null && errorKind !== null)) {
+    if (totalCount === 0 || hasFailed) {
         return (
             <ScreenScrollView>
                 {props.header}
