@@ -67,6 +67,14 @@ test('an episode and its show', async ({ page, capture }) => {
     await capture('detail-show-scrolled');
 });
 
+test('a show with specials', async ({ page, capture }) => {
+    await press(page, /^Ninth Crossing, \d/);
+    await press(page, 'Season 3');
+    await capture('detail-show-last-season');
+    await press(page, 'Specials');
+    await capture('detail-show-specials');
+});
+
 test('loading, missing and offline', async ({ page, jellyfin, capture }) => {
     await openCard(page, DEMO_ITEMS.inProgressMovie);
     await waitForButton(page, /^Version/);

@@ -11,18 +11,9 @@ import { useIsScrolledPast } from './useIsScrolledPast';
 import { useReduceMotion } from './useReduceMotion';
 
 const ASPECT_RATIO = 16 / 9;
-// The top is shaded for the status bar, and the bottom for the title.
-const TITLE_STOPS = [
-    [0, 0.4],
-    [0.25, 0],
-    [0.42, 0.04],
-    [0.7, 0.62],
-    [0.88, 0.9],
-    [1, 1],
-] as const;
 const STATUS_BAR_STOPS = [
     [0, 0.4],
-    [0.45, 0],
+    [0.3, 0],
 ] as const;
 
 const styles = StyleSheet.create({
@@ -47,11 +38,10 @@ interface BackdropProps {
     height: number;
     /** The scroll offset at which the navigation bar covers the artwork. */
     coveredOffset: number;
-    hasTitle: boolean;
 }
 
 /** Fills its parent with artwork that scrolls at half speed and stretches on overscroll. */
-export function Backdrop({ path, height, coveredOffset, hasTitle }: BackdropProps): ReactNode {
+export function Backdrop({ path, height, coveredOffset }: BackdropProps): ReactNode {
     const { width } = useWindowDimensions();
     const scrollY = useScreenScrollY();
     const parallaxRatio = useReduceMotion() ? 0 : 0.5;
@@ -70,11 +60,7 @@ export function Backdrop({ path, height, coveredOffset, hasTitle }: BackdropProp
                     <ServerImage path={path} width={Math.max(width, height * ASPECT_RATIO)} />
                 )}
             </Animated.View>
-            <Gradient
-                color={COLORS.dark.background}
-                stops={hasTitle ? TITLE_STOPS : STATUS_BAR_STOPS}
-                style={{ bottom: -1 }}
-            />
+            <Gradient color={COLORS.dark.background} stops={STATUS_BAR_STOPS} />
         </Animated.View>
     );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 
@@ -15,12 +15,14 @@ const styles = StyleSheet.create({
 
 interface ChipRowProps {
     children: ReactNode;
+    ref?: Ref<ScrollView>;
     style?: StyleProp<ViewStyle>;
 }
 
-export function ChipRow({ children, style }: ChipRowProps): ReactNode {
+export function ChipRow({ children, ref, style }: ChipRowProps): ReactNode {
     return (
         <ScrollView
+            ref={ref}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"

@@ -2,17 +2,36 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ImagePath } from '@/domain/items';
+import { COLORS } from '@/theme/colors';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { Backdrop } from './Backdrop';
 import { DarkTheme } from './DarkTheme';
 import { DetailTitle } from './DetailTitle';
+import { Gradient } from './Gradient';
+import { BAR_HEIGHT, useBarTopPadding } from './HeaderBar';
 import { useBackdropLayout } from './useBackdropLayout';
 import { useIsLargeText } from './useIsLargeText';
 
 const OVERLAP_RADIUS = 20;
+const SHADE_STOPS = [
+    [0, 0],
+    [0.15, 0.08],
+    [0.42, 0.52],
+    [0.72, 0.86],
+    [1, 1],
+] as const;
+
+const TitleBlock = styled.View`
+    margin-top: auto;
+`;
+
+// It grows with the title block, so that a long title is as legible as a short one.
+const Shade = styled(Gradient)`
+    top: -90px;
+    bottom: -1px;
+`;
 
 const Lines = styled.View`
-    margin-top: auto;
     padding: ${SPACING.md}px ${SCREEN_MARGIN}px;
     gap: ${SPACING.xs}px;
 `;
@@ -45,6 +64,7 @@ export function DetailHeader({
     children,
 }: DetailHeaderProps): ReactNode {
     const { scheme } = useTheme();
+    const barBottom = useBarTopPadding() + BAR_HEIGHT;
     const isLargeText = useIsLargeText();
     const { height, revealOffset } = useBackdropLayout(designHeight);
 
@@ -52,12 +72,7 @@ export function DetailHeader({
         return (
             <View>
                 <View style={{ height }}>
-                    <Backdrop
-                        path={backdropPath}
-                        height={height}
-                        coveredOffset={revealOffset}
-                        hasTitle={false}
-                    />
+                    <Backdrop path={backdropPath} height={height} coveredOffset={revealOffset} />
                 </View>
                 <Lines>
                     <DetailTitle title={title} logoPath={null} />
@@ -68,15 +83,18 @@ export function DetailHeader({
     }
 
     return (
-        <View style={{ minHeight: height }}>
-            <Backdrop path={backdropPath} height={height} coveredOffset={revealOffset} hasTitle />
-            <DarkTheme>
-                <Lines>
-                    <DetailTitle title={title} logoPath={logoPath} />
-                    {children}
-                </Lines>
-            </DarkTheme>
-            {scheme === 'light' && <ContentEdge />}
+        <View style={{ minHeight: height, paddingTop: barBottom }}>
+            <Backdrop path={backdropPath} height={height} coveredOffset={revealOffset} />
+            <TitleBlock>
+                <Shade color={COLORS.dark.background} stops={SHADE_STOPS} />
+                <DarkTheme>
+                    <Lines>
+                        <DetailTitle title={title} logoPath={logoPath} />
+                        {children}
+                    </Lines>
+                </DarkTheme>
+                {scheme === 'light' && <ContentEdge />}
+            </TitleBlock>
         </View>
     );
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { SettingsRow } from './SettingsRow';
-import { SwitchIndicator } from './Switch';
+import { SwitchIndicator } from './SwitchIndicator';
 
 interface SettingsSwitchRowProps {
     title: string;

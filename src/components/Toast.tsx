@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
-import { MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN, SPACING, TAB_BAR_HEIGHT } from '@/theme/layout';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING, TAB_BAR_HEIGHT } from '@/theme/layout';
 import { DURATION_MS } from '@/theme/motion';
 import { Button } from './Button';
 import { Icon } from './Icon';

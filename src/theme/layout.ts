@@ -15,9 +15,6 @@ export const MAX_CONTENT_WIDTH = 560;
 /** Without the bottom safe area. */
 export const TAB_BAR_HEIGHT = 49;
 
-/** The bottom padding that a list adds while the mini-player is visible. */
-export const MINI_PLAYER_INSET = 74;
-
 /** Returns the `hitSlop` that extends a control of `size` points to `MIN_TOUCH_SIZE`. */
 export function getHitSlop(size: number): number {
     return Math.max(0, (MIN_TOUCH_SIZE - size) / 2);

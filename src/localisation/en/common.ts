@@ -4,7 +4,6 @@ export const common = {
     cancel: 'Cancel',
     retry: 'Retry',
     save: 'Save',
-    done: 'Done',
     play: 'Play',
     shuffle: 'Shuffle',
     more: 'More',

@@ -17,7 +17,6 @@ import { formatEpisodeNumber, formatEpisodeStatus } from './detailText';
 export const STILL_SIZE = { width: 128, height: 72 };
 
 const Container = styled.View`
-    max-width: 760px;
     margin: 0 ${ROW_INSET}px;
 `;
 

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
@@ -7,6 +8,9 @@ import { useIsScrolledPast } from '@/components/useIsScrolledPast';
 import { SPACING } from '@/theme/layout';
 import type { ShowEpisodes } from './useShowEpisodes';
 
+/** Leaves the previous season's chip in view. */
+const SELECTED_CHIP_INSET = 140;
+
 const Row = styled(ChipRow)`
     margin-bottom: ${SPACING.xxs}px;
 `;
@@ -14,15 +18,32 @@ const Row = styled(ChipRow)`
 type SeasonChipsProps = Pick<ShowEpisodes, 'seasons' | 'season' | 'selectSeason'>;
 
 export function SeasonChips({ seasons, season, selectSeason }: SeasonChipsProps): ReactNode {
+    const rowRef = useRef<ScrollView>(null);
+    const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
+    const selectedOffset = season && chipOffsets[season.id];
+
+    // A late season's chip starts beyond the screen's edge.
+    useEffect(() => {
+        if (selectedOffset !== undefined) {
+            rowRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
+        }
+    }, [selectedOffset]);
+
     return (
-        <Row>
+        <Row ref={rowRef}>
             {seasons.map(({ id, title }) => (
-                <Chip
+                <View
                     key={id}
-                    label={title}
-                    isSelected={id === season?.id}
-                    onPress={() => selectSeason(id)}
-                />
+                    onLayout={({ nativeEvent: { layout } }) =>
+                        setChipOffsets(offsets => ({ ...offsets, [id]: layout.x }))
+                    }
+                >
+                    <Chip
+                        label={title}
+                        isSelected={id === season?.id}
+                        onPress={() => selectSeason(id)}
+                    />
+                </View>
             ))}
         </Row>
     );

@@ -27,6 +27,12 @@ describe('formatFacts', () => {
         expect(formatFacts({ ...DETAIL, genres })).toBe('2020 · 10 min · Adventure, Drama');
     });
 
+    it('gives one genre when two would not fit the line', () => {
+        const genres = ['Mystery', 'Science Fiction'];
+
+        expect(formatFacts({ ...DETAIL, genres })).toBe('2020 · 10 min · Mystery');
+    });
+
     it('omits an unknown runtime', () => {
         const item = createMovie({ progress: createProgress({ durationMs: 0 }) });
 

@@ -7,16 +7,22 @@ import { formatEpisodeCode, joinParts } from '@/localisation/formatItem';
 import { formatCount } from '@/localisation/formatNumber';
 import { formatAudioTrack, formatTrackName } from '@/localisation/formatTrack';
 
-const MAX_GENRE_COUNT = 2;
+/** Keeps the facts and the rating on one line of a small phone. */
+const MAX_GENRE_TEXT_LENGTH = 18;
 const MAX_ACTOR_COUNT = 20;
 
 function formatKnownRuntime(durationMs: number): string | null {
     return durationMs > 0 ? formatRuntime(durationMs) : null;
 }
 
+function formatGenres(genres: string[]): string | undefined {
+    const firstTwo = genres.slice(0, 2).join(', ');
+    return firstTwo.length <= MAX_GENRE_TEXT_LENGTH ? firstTwo : genres[0];
+}
+
 /** The line under the title, for example "2020 · 1 h 54 min · Adventure, Drama". */
 export function formatFacts({ item, genres }: ItemDetail): string {
-    const genreList = genres.slice(0, MAX_GENRE_COUNT).join(', ');
+    const genreList = formatGenres(genres);
     switch (item.type) {
         case 'movie':
             return joinParts([item.year, formatKnownRuntime(item.progress.durationMs), genreList]);

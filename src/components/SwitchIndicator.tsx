@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
-import { getHitSlop, RADIUS } from '@/theme/layout';
+import { RADIUS } from '@/theme/layout';
 import { DURATION_MS } from '@/theme/motion';
-import { Touchable } from './Touchable';
 
 const WIDTH = 51;
 const HEIGHT = 31;
@@ -37,27 +36,5 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
                 style={[styles.thumb, { backgroundColor: colors.onArtwork }, position]}
             />
         </Track>
-    );
-}
-
-interface SwitchProps {
-    /** Read by screen readers. */
-    label: string;
-    value: boolean;
-    onValueChange(value: boolean): void;
-}
-
-export function Switch({ label, value, onValueChange }: SwitchProps): ReactNode {
-    return (
-        <Touchable
-            role="switch"
-            feedback="dim"
-            aria-label={label}
-            aria-checked={value}
-            hitSlop={getHitSlop(HEIGHT)}
-            onPress={() => onValueChange(!value)}
-        >
-            <SwitchIndicator isOn={value} />
-        </Touchable>
     );
 }
