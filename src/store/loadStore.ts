@@ -36,7 +36,8 @@ export async function loadStore(
         offlineCache,
         onWriteFailure: () => store.dispatch(storageWriteFailed()),
     });
-    const extraArgument: ThunkExtra = { platform, config, clients, offlineCache };
+    const flushState = (): Promise<void> => persistor.flush();
+    const extraArgument: ThunkExtra = { platform, config, clients, offlineCache, flushState };
     const store: AppStore = configureStore({
         reducer: createRootReducer(persist),
         middleware: getDefaultMiddleware =>
@@ -52,5 +53,5 @@ export async function loadStore(
     if (selectHasReadFailed(store.getState())) {
         throw new Error('Cannot read the persisted state from keyValueStorage');
     }
-    return { ...extraArgument, store, flushState: () => persistor.flush() };
+    return { ...extraArgument, store };
 }

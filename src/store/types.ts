@@ -10,6 +10,8 @@ export interface ThunkExtra {
     config: AppConfig;
     clients: ClientRegistry;
     offlineCache: OfflineCache;
+    /** Writes the persisted slices now; redux-persist's timer stops in the background on Android. */
+    flushState(): Promise<void>;
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
@@ -23,6 +25,4 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 /** What the functions that connect a controller to the store receive. */
 export interface StoreContext extends ThunkExtra {
     store: AppStore;
-    /** Writes the persisted slices now; redux-persist's timer stops in the background on Android. */
-    flushState(): Promise<void>;
 }

@@ -79,3 +79,11 @@ export function createFakePlatform(capabilities?: DeviceCapabilities): FakePlatf
     };
     return platform;
 }
+
+/** A platform with a copy of what `source` has stored so far, which is all that a killed app leaves. */
+export function copyPlatform(source: FakePlatform): FakePlatform {
+    const copy = createFakePlatform();
+    source.keyValueStorage.rows.forEach((value, key) => copy.keyValueStorage.rows.set(key, value));
+    source.tokenStorage.tokens.forEach((token, key) => copy.tokenStorage.tokens.set(key, token));
+    return copy;
+}

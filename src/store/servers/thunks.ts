@@ -76,13 +76,15 @@ export function editServerAddresses(
 
 /** If this is interrupted, `deleteOrphanedData` finishes it at the next launch. */
 export function removeServer(serverId: string): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { platform, clients, offlineCache }) => {
+    return async (dispatch, getState, { platform, clients, offlineCache, flushState }) => {
         const server = selectServer(getState(), serverId);
         if (!server) {
             return;
         }
         const client = clients.getClient(serverId);
         dispatch(serverRemoved(serverId));
+        // Otherwise a kill could leave the saved server without its token.
+        await flushState();
         await Promise.allSettled([
             client.signOut().finally(() => platform.tokenStorage.deleteToken(server.tokenRef)),
             offlineCache.deleteRows(rowServerId => rowServerId === serverId),
