@@ -53,6 +53,16 @@ test('removes a queue entry with a swipe', async ({ page }) => {
     await expect(getNowPlaying(page).getByText('Hands Like Petals')).toBeHidden();
 });
 
+test('does not play a queue entry whose swipe is abandoned', async ({ page }) => {
+    await press(page, 'Queue');
+
+    await startSwipe(getQueueRows(page).nth(2), 40);
+    await page.mouse.up();
+
+    await getNowPlaying(page).getByRole('button', { name: 'Next track' }).click();
+    await waitUntilAudible(page, 'Ultrabloom');
+});
+
 test('keeps playing after Now Playing is dragged down', async ({ page }) => {
     await startDrag(page.getByText('Playing from'), 300);
     await page.mouse.up();

@@ -1,5 +1,6 @@
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
@@ -7,6 +8,7 @@ import { Text } from '@/components/Text';
 import { useIsLargeText } from '@/components/useIsLargeText';
 import type { AudioFile } from '@/domain/items';
 import { RADIUS, SPACING } from '@/theme/layout';
+import { useIsNarrow } from '../shared/music/useIsNarrow';
 import { useMusicState } from '../shared/music/useMusicState';
 import { describeFormat } from './describeFormat';
 
@@ -17,7 +19,9 @@ const Container = styled.View`
     align-items: center;
     gap: ${SPACING.sm}px;
     border-radius: ${RADIUS.lg}px;
-    background-color: ${({ theme }) => theme.colors[theme.scheme === 'dark' ? 'surfaceOnArtwork' : 'surface']};
+    border-width: ${StyleSheet.hairlineWidth}px;
+    border-color: ${({ theme }) => theme.colors.border};
+    background-color: ${({ theme }) => theme.colors.surfaceOnArtwork};
 `;
 
 const Lines = styled.View`
@@ -33,6 +37,7 @@ export function FormatLine({ file, outputSampleRateHz }: FormatLineProps): React
     const isDeliveryKnown = useMusicState(state => state.isDeliveryKnown);
     const convertedCodec = useMusicState(state => state.convertedCodec);
     const isLargeText = useIsLargeText();
+    const hasBadgeSpace = !useIsNarrow() && !isLargeText;
     const { source, output, badge } = describeFormat({
         file,
         outputSampleRateHz,
@@ -51,7 +56,7 @@ export function FormatLine({ file, outputSampleRateHz }: FormatLineProps): React
                     {output}
                 </Text>
             </Lines>
-            {badge && !isLargeText ? <Badge label={badge} variant="outline" /> : null}
+            {badge && hasBadgeSpace ? <Badge label={badge} variant="outline" /> : null}
         </Container>
     );
 }

@@ -1,5 +1,5 @@
 import Menu from 'lucide-react-native/icons/menu';
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { Pressable, type AccessibilityActionEvent } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { SharedValue } from 'react-native-reanimated';
@@ -56,6 +56,8 @@ export const QueueRow = memo(function QueueRow({
     const isOnline = useIsOnline();
     const startDrag = useReorderableDrag();
     const isDragged = useIsActive();
+    // A swipe that starts and ends inside the row must not count as a press.
+    const hasSwipedRef = useRef(false);
     const title = track === undefined && !isOnline ? t('common.offline') : formatTrackTitle(track);
 
     useEffect(() => {
@@ -80,6 +82,8 @@ export const QueueRow = memo(function QueueRow({
             rightThreshold={REMOVE_ACTION_WIDTH}
             overshootRight={false}
             renderRightActions={renderRemoveAction}
+            onSwipeableOpenStartDrag={() => (hasSwipedRef.current = true)}
+            onSwipeableClose={() => (hasSwipedRef.current = false)}
             onSwipeableOpen={() => controller.removeEntry(index)}
         >
             <ListRow
@@ -116,8 +120,8 @@ export const QueueRow = memo(function QueueRow({
                 aria-selected={isCurrent}
                 accessibilityActions={ACCESSIBILITY_ACTIONS}
                 onAccessibilityAction={runAccessibilityAction}
-                onPress={() => controller.playEntry(index)}
-                onLongPress={startDrag}
+                onPress={() => !hasSwipedRef.current && controller.playEntry(index)}
+                onLongPress={() => !hasSwipedRef.current && startDrag()}
                 style={
                     isDragged && {
                         backgroundColor: colors.surfaceElevated,

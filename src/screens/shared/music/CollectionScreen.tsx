@@ -12,6 +12,9 @@ import type { ImagePath } from '@/domain/items';
 import { t } from '@/localisation';
 import { COVER_SIZE } from './CollectionHeader';
 
+/** It ends at the Play and Shuffle buttons, whose surface it would otherwise match. */
+const GLOW_HEIGHT = 460;
+
 const styles = StyleSheet.create({
     glow: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });
@@ -25,7 +28,7 @@ function ScrollingGlow({ path }: { path: ImagePath | null }): ReactNode {
 
     return (
         <Animated.View style={[styles.glow, position]}>
-            <BlurredArtwork path={path} />
+            <BlurredArtwork path={path} height={GLOW_HEIGHT} />
         </Animated.View>
     );
 }

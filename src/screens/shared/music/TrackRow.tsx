@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Artwork } from '@/components/Artwork';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
@@ -10,10 +9,8 @@ import { useIsOnline } from '../servers/ActiveServerContext';
 import { LevelIndicator } from './LevelIndicator';
 import { formatTrackArtist } from './trackLabels';
 import { TrackMenuButton } from './TrackMenuButton';
+import { useIsNarrow } from './useIsNarrow';
 import { useIsCurrentTrack } from './useMusicState';
-
-/** In a narrower window a badge would leave too little of the title. */
-const MIN_BADGE_WINDOW_WIDTH = 360;
 
 interface TrackRowProps {
     track: Track;
@@ -34,7 +31,7 @@ export const TrackRow = memo(function TrackRow({
     const isCurrent = useIsCurrentTrack(track.id);
     const isOnline = useIsOnline();
     const isLargeText = useIsLargeText();
-    const hasBadgeSpace = useWindowDimensions().width >= MIN_BADGE_WINDOW_WIDTH && !isLargeText;
+    const hasBadgeSpace = !useIsNarrow() && !isLargeText;
 
     return (
         <ListRow
