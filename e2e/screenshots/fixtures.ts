@@ -3,6 +3,7 @@ import { test as base } from '../fixtures';
 
 const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const LANDSCAPE_INSETS = { top: 0, bottom: 21, left: 47, right: 47 };
+const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 
 /** Longer than every fade and spring, which leave nothing in the page to wait for. */
@@ -29,13 +30,13 @@ export const test = base.extend<ScreenshotFixtures>({
             await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
         });
     },
-    async rotateToLandscape({ page, viewport }, provide) {
+    async rotateToLandscape({ page, viewport }, provide, { project }) {
         await provide(async () => {
             await page.setViewportSize({
                 width: viewport?.height ?? 0,
                 height: viewport?.width ?? 0,
             });
-            await setSafeAreaInsets(page, LANDSCAPE_INSETS);
+            await setSafeAreaInsets(page, project.name === 'small' ? NO_INSETS : LANDSCAPE_INSETS);
         });
     },
 });

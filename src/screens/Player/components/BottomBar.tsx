@@ -12,6 +12,7 @@ import { useIsLargeText } from '@/components/useIsLargeText';
 import { t } from '@/localisation';
 import { formatAudioTrack, formatSubtitleTrack } from '@/localisation/formatTrack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { usePlayer } from '../PlayerContext';
 
 // Hidden by opacity, so that the seek bar above stays under the finger.
@@ -44,17 +45,24 @@ interface BarButtonProps {
     caption: string;
     /** Read by screen readers in place of the caption. */
     label?: string;
+    isCaptionHidden?: boolean;
     onPress(): void;
 }
 
 /** At large text sizes the captions do not fit, and the icons grow instead. */
-function BarButton({ icon, caption, label = caption, onPress }: BarButtonProps): ReactNode {
+function BarButton({
+    icon,
+    caption,
+    label = caption,
+    isCaptionHidden,
+    onPress,
+}: BarButtonProps): ReactNode {
     const isLargeText = useIsLargeText();
 
     return (
         <Target aria-label={label} onPress={() => onPress()}>
             <Icon icon={icon} size={isLargeText ? 30 : 20} />
-            {!isLargeText && (
+            {!isLargeText && !isCaptionHidden && (
                 <Caption variant="label" numberOfLines={1}>
                     {caption}
                 </Caption>
@@ -77,6 +85,7 @@ export function BottomBar({
     onPlayNextEpisode,
 }: BottomBarProps): ReactNode {
     const { selection } = usePlayer().session;
+    const isCompact = useIsCompact();
     const audioName = selection?.audioTrack && formatAudioTrack(selection.audioTrack);
     const subtitleName = formatSubtitleTrack(selection?.subtitleTrack ?? null);
 
@@ -100,6 +109,7 @@ export function BottomBar({
                 icon={Settings2}
                 caption={t('player.settings.button')}
                 label={t('player.settings.title')}
+                isCaptionHidden={isCompact}
                 onPress={onOpenSettings}
             />
             <Spacer />
@@ -107,6 +117,7 @@ export function BottomBar({
                 <BarButton
                     icon={SkipForward}
                     caption={t('player.nextEpisode.title')}
+                    isCaptionHidden={isCompact}
                     onPress={onPlayNextEpisode}
                 />
             )}

@@ -16,6 +16,7 @@ import { formatEpisodeCode, joinParts } from '@/localisation/formatItem';
 import { NEXT_EPISODE_COUNTDOWN_MS } from '@/playback/video/markers';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { formatSeconds } from '../formatOffset';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { layers } from '../layers';
 import { usePlayer, usePosition } from '../PlayerContext';
 import { Card } from './Card';
@@ -67,6 +68,7 @@ interface NextEpisodeCountdownProps {
 export function NextEpisodeCountdown({ episode, onCancel }: NextEpisodeCountdownProps): ReactNode {
     const { controller } = usePlayer();
     const isLargeText = useIsLargeText();
+    const isCompact = useIsCompact();
     const remainingMs = useRemainingMs();
     const { durationMs } = episode.progress;
     useAnnouncement(joinParts([t('player.nextEpisode.title'), episode.title]));
@@ -90,7 +92,7 @@ export function NextEpisodeCountdown({ episode, onCancel }: NextEpisodeCountdown
                 <CloseButton />
                 <View style={[layers.flexible, styles.columns]}>
                     <View style={layers.flexible}>
-                        <Subtitles isHidden={false} />
+                        <Subtitles isHidden={isCompact} />
                     </View>
                     <Panel>
                         <ScrollView alwaysBounceVertical={false}>

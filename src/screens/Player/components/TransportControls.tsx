@@ -14,6 +14,7 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import { t } from '@/localisation';
 import { formatNumber } from '@/localisation/formatNumber';
 import { RADIUS, SPACING } from '@/theme/layout';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { FADE, layers } from '../layers';
 import { usePlayer } from '../PlayerContext';
 
@@ -40,10 +41,10 @@ const Circle = styled.View<{ $size: number }>`
     pointer-events: none;
 `;
 
-const Row = styled.View`
+const Row = styled.View<{ $isCompact: boolean }>`
     flex-direction: row;
     align-items: center;
-    gap: 48px;
+    gap: ${({ $isCompact }) => ($isCompact ? SPACING.xl : 48)}px;
 `;
 
 const StepLabel = styled(Text)`
@@ -51,8 +52,11 @@ const StepLabel = styled(Text)`
 `;
 
 const Status = styled.View`
+    padding: ${SPACING.lg}px ${SPACING.xl}px ${SPACING.md}px;
     align-items: center;
     gap: ${SPACING.sm}px;
+    border-radius: ${RADIUS.xl}px;
+    background-color: ${({ theme }) => theme.colors.barBackground};
     pointer-events: none;
 `;
 
@@ -108,7 +112,7 @@ function ReconnectingStatus(): ReactNode {
 
     return (
         <Status aria-live="polite">
-            <LoadingIndicator />
+            <Spinner size={36} color="onArtwork" />
             <Text variant="headline">{t('player.reconnecting')}</Text>
         </Status>
     );
@@ -117,6 +121,7 @@ function ReconnectingStatus(): ReactNode {
 /** Without `hasButtons`, only a wait for the video is shown. */
 export function TransportControls({ hasButtons }: { hasButtons: boolean }): ReactNode {
     const { state, stream } = usePlayer().session;
+    const isCompact = useIsCompact();
 
     function renderContent(): ReactNode {
         if (state === 'reconnecting') {
@@ -127,7 +132,7 @@ export function TransportControls({ hasButtons }: { hasButtons: boolean }): Reac
         }
         return (
             <Animated.View {...FADE}>
-                <Row>
+                <Row $isCompact={isCompact}>
                     <SeekButton offsetMs={-SEEK_STEP_MS} />
                     <PlayPauseButton />
                     <SeekButton offsetMs={SEEK_STEP_MS} />
