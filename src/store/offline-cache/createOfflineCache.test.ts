@@ -38,11 +38,10 @@ describe('createOfflineCache', () => {
 
         await restartedCache.writeResponse(createKey('c'), ROW);
 
-        const responses = await restartedCache.readResponses('server-1', 'detail');
-        expect(responses.map(({ argumentsJson }) => JSON.parse(argumentsJson).itemId)).toEqual([
-            'a',
-            'c',
-        ]);
+        const responses = ['a', 'b', 'c'].map(itemId =>
+            restartedCache.readResponse(createKey(itemId)),
+        );
+        expect(await Promise.all(responses)).toEqual([ROW, null, ROW]);
     });
 
     it('does not store a row above 500 kB', async () => {
@@ -65,6 +64,18 @@ describe('createOfflineCache', () => {
         await createOfflineCache(storage).readResponse(createKey('a'));
 
         expect([...storage.rows.values()]).toEqual(['"new"']);
+    });
+
+    it('reads the selected rows of several batches, oldest first', async () => {
+        const cache = createOfflineCache(createMemoryStorage());
+        const itemIds = Array.from({ length: 120 }, (_, index) => `item-${index}`);
+        for (const itemId of ['other', ...itemIds]) {
+            await cache.writeResponse(createKey(itemId), itemId);
+        }
+
+        const responses = await cache.readResponses(key => key.argumentsJson.includes('item-'));
+
+        expect(responses).toEqual(itemIds);
     });
 
     it('treats a corrupt row as missing', async () => {

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@/media-servers/listRules';
 import type { KeyValueStorage } from '@/platform/PlatformServices';
 
 /** Change the version when a cached shape changes; rows of other versions are deleted. */
@@ -6,6 +7,8 @@ const VERSION_PREFIX = `${KEY_PREFIX}1:`;
 const MAX_TOTAL_BYTES = 25_000_000;
 /** Android writes a row above about 2 MB but cannot read it back. */
 const MAX_ROW_BYTES = 500_000;
+/** Input is handled between two reads; parsing a full cache at once would block it. */
+const READ_BATCH_SIZE = 50;
 
 export interface ResponseKey {
     serverId: string;
@@ -14,16 +17,11 @@ export interface ResponseKey {
     argumentsJson: string;
 }
 
-export interface StoredResponse<Data> {
-    argumentsJson: string;
-    data: Data;
-}
-
 /** Server responses for offline use. Reads and writes never reject: the server has the originals. */
 export interface OfflineCache {
     readResponse<Data>(key: ResponseKey): Promise<Data | null>;
-    /** Every stored response of one query, oldest first. */
-    readResponses<Data>(serverId: string, queryName: string): Promise<StoredResponse<Data>[]>;
+    /** The stored responses whose key satisfies `isIncluded`, oldest first. */
+    readResponses<Data>(isIncluded: (key: ResponseKey) => boolean): Promise<Data[]>;
     writeResponse(key: ResponseKey, data: unknown): Promise<void>;
     deleteResponse(key: ResponseKey): Promise<void>;
     deleteRows(hasServerId: (serverId: string) => boolean): Promise<void>;
@@ -147,12 +145,14 @@ export function createOfflineCache(
         await deleteKeys(addToIndex(parseStorageKey(storageKey)));
     }
 
-    async function readRows<Data>(selectedRows: Row[]): Promise<StoredResponse<Data>[]> {
-        const values = await storage.getMany(selectedRows.map(row => row.storageKey));
-        return selectedRows.flatMap(({ storageKey, argumentsJson }) => {
-            const data = parseJson<Data>(values[storageKey]);
-            return data === null ? [] : [{ argumentsJson, data }];
-        });
+    async function readRows<Data>(selectedRows: Row[]): Promise<Data[]> {
+        const storageKeys = selectedRows.map(row => row.storageKey);
+        const responses: (Data | null)[] = [];
+        for (const batch of splitIntoBatches(storageKeys, READ_BATCH_SIZE)) {
+            const values = await storage.getMany(batch);
+            responses.push(...batch.map(storageKey => parseJson<Data>(values[storageKey])));
+        }
+        return responses.filter(response => response !== null);
     }
 
     function findRows(predicate: (row: Row) => boolean): Row[] {
@@ -165,12 +165,8 @@ export function createOfflineCache(
                 const row = rows.get(formatRowId(key));
                 return row ? parseJson<Data>(await storage.getItem(row.storageKey)) : null;
             }),
-        readResponses: <Data>(serverId: string, queryName: string) =>
-            runWithIndex([], () =>
-                readRows<Data>(
-                    findRows(row => row.serverId === serverId && row.queryName === queryName),
-                ),
-            ),
+        readResponses: <Data>(isIncluded: (key: ResponseKey) => boolean) =>
+            runWithIndex([], () => readRows<Data>(findRows(isIncluded))),
         writeResponse: (key, data) => runWithIndex(undefined, () => writeRow(key, data)),
         deleteResponse: key =>
             runWithIndex(undefined, () => deleteKeys(removeFromIndex(formatRowId(key)))),

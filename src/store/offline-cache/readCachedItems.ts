@@ -17,13 +17,17 @@ type ItemReader = (cache: OfflineCache, serverId: string) => Promise<MediaItem[]
 
 function createItemReader<Args, Data>(
     query: ServerQuery<Args, Data>,
-    getItems: (data: Data, args: Args) => MediaItem[],
+    getItems: (data: Data) => MediaItem[],
+    isIncluded: (args: Args) => boolean = () => true,
 ): ItemReader {
     return async (cache, serverId) => {
-        const responses = await cache.readResponses<Data>(serverId, query.name);
-        return responses.flatMap(({ data, argumentsJson }) =>
-            getItems(data, JSON.parse(argumentsJson)),
+        const responses = await cache.readResponses<Data>(
+            key =>
+                key.serverId === serverId &&
+                key.queryName === query.name &&
+                isIncluded(JSON.parse(key.argumentsJson)),
         );
+        return responses.flatMap(getItems);
     };
 }
 
@@ -70,10 +74,12 @@ export function readCachedListItems(
         listQuery.libraryId === libraryId && listQuery.contentType === contentType;
     const isListed = ({ type }: MediaItem) => contentType === 'mixed' || type === contentType;
     const readers = [
-        createItemReader(recentlyAddedQuery, (items, library) =>
-            library.id === libraryId ? items.filter(isListed) : [],
+        createItemReader(
+            recentlyAddedQuery,
+            items => items.filter(isListed),
+            library => library.id === libraryId,
         ),
-        createItemReader(libraryPageQuery, (page, args) => (isSameList(args) ? page.items : [])),
+        createItemReader(libraryPageQuery, page => page.items, isSameList),
     ];
     return readItems(readers, cache, serverId);
 }

@@ -47,16 +47,25 @@ function createEntry(item: MediaItem): IndexEntry {
     return { item, text: normalizeText(`${item.title} ${artistName ?? ''}`) };
 }
 
-function yieldToEventLoop(): Promise<void> {
-    return new Promise(resolve => setTimeout(resolve, 0));
+async function visitInBatches<Value>(
+    values: Value[],
+    visit: (value: Value, index: number) => void,
+): Promise<void> {
+    for (const [index, value] of values.entries()) {
+        visit(value, index);
+        if ((index + 1) % INDEXING_BATCH_SIZE === 0) {
+            await new Promise<void>(resolve => setTimeout(resolve, 0));
+        }
+    }
 }
 
 async function createGroupIndex(items: MediaItem[]): Promise<GroupIndex> {
-    const entries = items
-        .map(createEntry)
-        .sort((first, second) => first.text.length - second.text.length);
+    const entries: IndexEntry[] = [];
+    await visitInBatches(items, item => entries.push(createEntry(item)));
+    entries.sort((first, second) => first.text.length - second.text.length);
+
     const entryIndexesByTrigram = new Map<string, number[]>();
-    for (const [entryIndex, { text }] of entries.entries()) {
+    await visitInBatches(entries, ({ text }, entryIndex) => {
         for (const trigram of getTrigrams(text)) {
             const entryIndexes = entryIndexesByTrigram.get(trigram);
             if (entryIndexes) {
@@ -65,10 +74,7 @@ async function createGroupIndex(items: MediaItem[]): Promise<GroupIndex> {
                 entryIndexesByTrigram.set(trigram, [entryIndex]);
             }
         }
-        if ((entryIndex + 1) % INDEXING_BATCH_SIZE === 0) {
-            await yieldToEventLoop();
-        }
-    }
+    });
     return { entries, entryIndexesByTrigram };
 }
 
