@@ -2,7 +2,7 @@ import type { LyricLine, LyricsDocument } from '@/domain/playback';
 
 /** A long song with a timestamp on every word takes about 30,000 characters and 300 lines. */
 export const MAX_LYRICS_LENGTH = 200_000;
-export const MAX_LYRIC_LINE_COUNT = 2_000;
+const MAX_LYRIC_LINE_COUNT = 2_000;
 
 /** `[mm:ss]`, with optional hours before it and a fraction after a period or a comma. */
 const TIME_TAG =
