@@ -2,7 +2,7 @@ import NodeXmlHttpRequest from 'xhr2';
 import { runCleanups } from './cleanup';
 
 class RedirectingXmlHttpRequest extends NodeXmlHttpRequest {
-    open(method: string, url: string): void {
+    override open(method: string, url: string): void {
         // xhr2 resolves a relative Location header against this base URL.
         this.nodejsSet({ baseUrl: url });
         super.open(method, url);

@@ -38,7 +38,8 @@ export function getImageSources(): ImageProps['source'][] {
 }
 
 export async function findVideoProps(): Promise<VideoProps> {
-    return (await screen.findByTestId('video', HIDDEN_TOO)).props;
+    // The test renderer does not type an element's props; these are `FakeVideo`'s.
+    return (await screen.findByTestId('video', HIDDEN_TOO)).props as VideoProps;
 }
 
 /** Waits for the video view, reports it loaded at its start position, and returns its props. */

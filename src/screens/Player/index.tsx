@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, StatusBar } from 'react-native';
 import styled from 'styled-components/native';
 import { DarkTheme } from '@/components/DarkTheme';
 import type { VideoRequest } from '@/playback/video/VideoController';
@@ -34,6 +34,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
 
     return (
         <DarkTheme>
+            <StatusBar hidden />
             <Container onAccessibilityEscape={closePlayer}>
                 <Playback
                     key={request.itemId}
