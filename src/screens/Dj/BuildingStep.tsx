@@ -81,7 +81,7 @@ export function BuildingStep({
     return (
         <Screen
             header={<LargeTitleBar title={t('dj.title')} />}
-            background={<BlurredArtwork path={coverPaths[0] ?? null} />}
+            background={<BlurredArtwork path={coverPaths[0] ?? null} height={400} />}
             footer={
                 <Button
                     variant="secondary"

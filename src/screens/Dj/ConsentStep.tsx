@@ -37,7 +37,10 @@ export function ConsentStep({ coverPaths }: { coverPaths: ImagePath[] }): ReactN
     const paddingTop = useBarTopPadding() + SPACING.md;
 
     return (
-        <Screen header={null} background={<BlurredArtwork path={coverPaths[0] ?? null} />}>
+        <Screen
+            header={null}
+            background={<BlurredArtwork path={coverPaths[0] ?? null} height={320} />}
+        >
             <ScreenScrollView isBounded contentContainerStyle={{ paddingTop }}>
                 <CoverFan paths={coverPaths} size={120} />
                 <Introduction>

@@ -2,6 +2,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Play from 'lucide-react-native/icons/play';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -15,6 +16,9 @@ import { formatTrackTotals, sumDurations } from '../shared/music/trackLabels';
 import { useIsOnline } from '../shared/servers/ActiveServerContext';
 import { ServerStatusBanner } from '../shared/servers/ServerStatusBanner';
 import { CoverMosaic } from './CoverMosaic';
+
+/** In a narrower window "Save to server" wraps, unless large text stacks the buttons. */
+const MIN_FULL_LABEL_WINDOW_WIDTH = 390;
 
 const Container = styled.View`
     padding: ${SPACING.xxs}px ${SCREEN_MARGIN}px ${SPACING.xs}px;
@@ -47,6 +51,7 @@ interface PreviewHeaderProps {
 
 export function PreviewHeader({ name, tracks, onPlay, onSave }: PreviewHeaderProps): ReactNode {
     const isLargeText = useIsLargeText();
+    const hasLabelSpace = isLargeText || useWindowDimensions().width >= MIN_FULL_LABEL_WINDOW_WIDTH;
     const isDisabled = !useIsOnline() || tracks.length === 0;
 
     return (
@@ -79,7 +84,8 @@ export function PreviewHeader({ name, tracks, onPlay, onSave }: PreviewHeaderPro
                 <Button
                     variant="secondary"
                     icon={ListPlus}
-                    label={t('dj.preview.save')}
+                    label={t(hasLabelSpace ? 'dj.preview.save' : 'common.save')}
+                    aria-label={t('dj.preview.save')}
                     isDisabled={isDisabled}
                     onPress={onSave}
                 />

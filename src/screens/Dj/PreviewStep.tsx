@@ -15,11 +15,9 @@ import { createPlaylistName } from '@/dj/prompt';
 import type { Track } from '@/domain/items';
 import { t } from '@/localisation';
 import { formatClockTime } from '@/localisation/formatDuration';
-import { joinParts } from '@/localisation/formatItem';
 import { tracksQuery } from '@/store/api/library';
 import { useServerQuery } from '@/store/api/useServerQuery';
 import type { DjResult } from '@/store/dj';
-import { formatTrackArtist } from '../shared/music/trackLabels';
 import { TrackMenu } from '../shared/music/TrackMenu';
 import { TrackRow } from '../shared/music/TrackRow';
 import { usePlayMusic } from '../shared/music/usePlayMusic';
@@ -92,7 +90,7 @@ export function PreviewStep({
         <Screen
             header={header}
             background={
-                <BlurredArtwork path={tracks[0]?.posterPath ?? null} height={380} isDimmed />
+                <BlurredArtwork path={tracks[0]?.posterPath ?? null} height={260} isDimmed />
             }
         >
             <ScreenList
@@ -110,10 +108,7 @@ export function PreviewStep({
                 renderItem={({ item: track, index: startIndex }) => (
                     <TrackRow
                         track={track}
-                        subtitle={joinParts([
-                            formatTrackArtist(track),
-                            formatClockTime(track.durationMs),
-                        ])}
+                        detail={formatClockTime(track.durationMs)}
                         onPress={() => playTracks({ title, tracks, startIndex })}
                         onOpenMenu={setMenuTrack}
                     />

@@ -85,7 +85,13 @@ export function PromptStep({
         <KeyboardSafeArea behavior="padding" keyboardVerticalOffset={-bottomInset}>
             <Screen
                 header={<DjTitleBar />}
-                background={<BlurredArtwork path={suggestions[0]?.coverPath ?? null} isDimmed />}
+                background={
+                    <BlurredArtwork
+                        path={suggestions[0]?.coverPath ?? null}
+                        height={280}
+                        isDimmed
+                    />
+                }
                 footer={
                     <Button
                         icon={Sparkles}

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Artwork } from '@/components/Artwork';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
 import { useIsLargeText } from '@/components/useIsLargeText';
 import type { Track } from '@/domain/items';
 import { RADIUS } from '@/theme/layout';
@@ -17,6 +18,8 @@ interface TrackRowProps {
     /** The default is the artist. */
     subtitle?: string | null;
     badge?: string | null;
+    /** Short text before the menu button, such as the duration. */
+    detail?: string;
     onPress(track: Track): void;
     onOpenMenu(track: Track): void;
 }
@@ -25,13 +28,14 @@ export const TrackRow = memo(function TrackRow({
     track,
     subtitle = formatTrackArtist(track),
     badge,
+    detail,
     onPress,
     onOpenMenu,
 }: TrackRowProps): ReactNode {
     const isCurrent = useIsCurrentTrack(track.id);
     const isOnline = useIsOnline();
     const isLargeText = useIsLargeText();
-    const hasBadgeSpace = !useIsNarrow() && !isLargeText;
+    const hasTrailingSpace = !useIsNarrow() && !isLargeText;
 
     return (
         <ListRow
@@ -42,7 +46,12 @@ export const TrackRow = memo(function TrackRow({
             trailing={
                 <>
                     {isCurrent && <LevelIndicator />}
-                    {badge && hasBadgeSpace ? <Badge label={badge} /> : null}
+                    {badge && hasTrailingSpace ? <Badge label={badge} /> : null}
+                    {detail && hasTrailingSpace ? (
+                        <Text variant="footnote" color="textSecondary" isTabular>
+                            {detail}
+                        </Text>
+                    ) : null}
                 </>
             }
             action={<TrackMenuButton title={track.title} onPress={() => onOpenMenu(track)} />}
