@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { createLargeLibrary } from '../dev/demo-library/createLargeLibrary';
 import type { FakeJellyfinServer } from '../dev/fake-servers/jellyfin/startFakeJellyfinServer';
-import { selectLetter, signInWithLibrary } from './browsing';
+import { selectLetter, signInWithLibrary } from './steps/browse';
 import { openApp, press, test } from './fixtures';
 
 let server: FakeJellyfinServer;

@@ -9,7 +9,7 @@ import {
     startDrag,
     startSwipe,
     waitUntilAudible,
-} from './musicPlayback';
+} from './steps/music';
 
 const QUEUE_ROW_HEIGHT = 58;
 

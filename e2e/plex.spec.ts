@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { DEMO_ITEMS } from '../dev/demo-library/demoItems';
 import { TEST_LOGINS } from '../dev/testLogins';
 import { press, test } from './fixtures';
-import { choosePlexServer, openPlexSignIn, requestPlexCode } from './plexSignIn';
+import { choosePlexServer, openPlexSignIn, requestPlexCode } from './steps/plexSignIn';
 
 const { title } = DEMO_ITEMS.directPlayMovie;
 /** A click in the middle of the seek bar lands beyond this, in the 10-minute movie. */

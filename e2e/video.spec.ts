@@ -9,7 +9,7 @@ import {
     seekToRatio,
     selectPlayerOption,
     waitForPlayback,
-} from './videoPlayback';
+} from './steps/video';
 
 const TICKS_PER_SECOND = 10_000_000;
 const MOVIE = DEMO_ITEMS.directPlayMovie;

@@ -1,5 +1,5 @@
 import NodeXmlHttpRequest from 'xhr2';
-import { runCleanups } from './cleanup';
+import { runCleanups } from './support/cleanup';
 
 class RedirectingXmlHttpRequest extends NodeXmlHttpRequest {
     override open(method: string, url: string): void {

@@ -6,7 +6,7 @@ import {
     choosePlexServer,
     openPlexSignIn,
     requestPlexCode,
-} from '../plexSignIn';
+} from '../steps/plexSignIn';
 import { test } from './fixtures';
 
 test('Add Plex: browser and code', async ({ page, plex, capture }) => {

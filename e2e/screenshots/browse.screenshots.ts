@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { createLargeLibrary } from '../../dev/demo-library/createLargeLibrary';
 import { createLooseTrackLibrary } from '../../dev/demo-library/createLooseTrackLibrary';
-import { selectLetter, signInWithLibrary } from '../browsing';
+import { selectLetter, signInWithLibrary } from '../steps/browse';
 import { openApp, press, signInToJellyfin } from '../fixtures';
 import { test } from './fixtures';
 

@@ -3,8 +3,8 @@ import {
     startFakeDjRelay,
     type FakeDjRelay,
 } from '../../dev/fake-servers/dj-relay/startFakeDjRelay';
-import { createMusicLibrary } from '../../test/createMusicLibrary';
-import { signInWithLibrary } from '../browsing';
+import { createMusicLibrary } from '../../test/fixtures/createMusicLibrary';
+import { signInWithLibrary } from '../steps/browse';
 import { openApp, press, signInToJellyfin } from '../fixtures';
 import { test } from './fixtures';
 

@@ -9,7 +9,7 @@ import {
     startDrag,
     startSwipe,
     waitUntilAudible,
-} from '../musicPlayback';
+} from '../steps/music';
 import { test } from './fixtures';
 
 const LYRICS_TRACK = DEMO_ITEMS.synchronizedLyricsTrack.title;

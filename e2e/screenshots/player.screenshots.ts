@@ -7,7 +7,7 @@ import {
     seekToRatio,
     selectPlayerOption,
     waitForPlayback,
-} from '../videoPlayback';
+} from '../steps/video';
 import { test } from './fixtures';
 
 async function dragSeekBar(page: Page, ratio: number): Promise<void> {

@@ -1,4 +1,4 @@
-import { createMovie, createProgress, createShow } from '../../test/factories';
+import { createMovie, createProgress, createShow } from '../../test/fixtures/factories';
 import { getWatchState } from './watchState';
 
 it('shows the progress of a rewatch in place of the watched mark', () => {

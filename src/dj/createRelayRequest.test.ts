@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getRequestError } from '../../dev/fake-servers/dj-relay/getRequestError';
-import { createTrack } from '../../test/factories';
+import { createTrack } from '../../test/fixtures/factories';
 import type { Track } from '@/domain/items';
 import { createRelayRequest } from './createRelayRequest';
 

@@ -1,9 +1,9 @@
 import { setMaxListeners } from 'node:events';
 import type { ServerKind } from '@/domain/server';
 import type { DemoLibrary } from '../../dev/demo-library/model';
-import { createMusicLibrary } from '../../test/createMusicLibrary';
-import { setUpDjBuilder, type DjTestContext } from '../../test/setUpDjBuilder';
-import { SERVER_KINDS } from '../../test/startTestServer';
+import { createMusicLibrary } from '../../test/fixtures/createMusicLibrary';
+import { setUpDjBuilder, type DjTestContext } from '../../test/support/setUpDjBuilder';
+import { SERVER_KINDS } from '../../test/support/startTestServer';
 import type { TrackSummary } from './relayApi';
 
 // Plex's 20 parallel album requests share one signal, and Node warns above 10 listeners.

@@ -1,4 +1,4 @@
-import { createAlbum, createEpisode, createMovie, createShow } from '../../test/factories';
+import { createAlbum, createEpisode, createMovie, createShow } from '../../test/fixtures/factories';
 import { formatEpisodeCode, formatItemCaption, formatItemTitle } from './formatItem';
 
 describe('formatEpisodeCode', () => {

@@ -1,4 +1,4 @@
-import { createAudioTrack, createSubtitleTrack } from '../../test/factories';
+import { createAudioTrack, createSubtitleTrack } from '../../test/fixtures/factories';
 import { formatAudioTrack, formatSubtitleTrack } from './formatTrack';
 
 describe('formatAudioTrack', () => {

@@ -1,4 +1,8 @@
-import { createAudioTrack, createMediaVersion, createVideoFormat } from '../../test/factories';
+import {
+    createAudioTrack,
+    createMediaVersion,
+    createVideoFormat,
+} from '../../test/fixtures/factories';
 import { formatResolution, formatVersionName, getVideoBadges } from './formatVideo';
 
 describe('formatResolution', () => {

@@ -1,9 +1,9 @@
 import { startFakeServer } from '../../dev/fake-servers/shared/startFakeServer';
-import { addCleanup } from '../../test/cleanup';
-import { createServer, TEST_TIMEOUTS } from '../../test/factories';
+import { addCleanup } from '../../test/support/cleanup';
+import { createServer, TEST_TIMEOUTS } from '../../test/fixtures/factories';
 import { createFakeNetwork } from '../../test/fakes/createFakeNetwork';
 import { createMemoryTokenStorage } from '../../test/fakes/createMemoryStorage';
-import { waitUntil } from '../../test/waitUntil';
+import { waitUntil } from '../../test/support/waitUntil';
 import { createImageSource } from './createImageSource';
 import { createServerConnection } from './createServerConnection';
 import { readCredentials, writeCredentials } from './credentials';

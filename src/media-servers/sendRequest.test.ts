@@ -1,5 +1,5 @@
 import { startFakeServer } from '../../dev/fake-servers/shared/startFakeServer';
-import { addCleanup } from '../../test/cleanup';
+import { addCleanup } from '../../test/support/cleanup';
 import { requestBody, sendRequest } from './sendRequest';
 
 async function startServer(handler) {

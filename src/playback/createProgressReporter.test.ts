@@ -1,11 +1,11 @@
 import type { StreamSession } from '@/domain/playback';
 import { MediaServerError } from '@/media-servers/MediaServerError';
-import { createProgress } from '../../test/factories';
+import { createProgress } from '../../test/fixtures/factories';
 import {
     createStreamSession,
     SERVER_ID,
     setUpProgressReporter,
-} from '../../test/video/setUpProgressReporter';
+} from '../../test/support/setUpProgressReporter';
 
 const UNREACHABLE = new MediaServerError('unreachable', 'No response');
 

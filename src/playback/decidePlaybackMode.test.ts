@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import type { MediaVersion, VideoFormat } from '@/domain/mediaVersion';
-import { DEVICE_PROFILES } from '../../test/deviceProfiles';
+import { DEVICE_PROFILES } from '../../test/fixtures/deviceProfiles';
 import {
     createAudioTrack,
     createMediaVersion,
     createSubtitleTrack,
     createVideoFormat,
-} from '../../test/factories';
-import { createConditions } from '../../test/video/createConditions';
+} from '../../test/fixtures/factories';
+import { createConditions } from '../../test/fixtures/createConditions';
 import {
     decidePlaybackMode,
     getMaxBitrateKbps,

@@ -1,4 +1,8 @@
-import { createAudioTrack, createMediaVersion, createSubtitleTrack } from '../../test/factories';
+import {
+    createAudioTrack,
+    createMediaVersion,
+    createSubtitleTrack,
+} from '../../test/fixtures/factories';
 import {
     createAudioPreference,
     createSubtitlePreference,

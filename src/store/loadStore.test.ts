@@ -1,6 +1,6 @@
 import { createFakePlatform } from '../../test/fakes/createFakePlatform';
-import { startTestJellyfin } from '../../test/startTestServer';
-import { startTestServices } from '../../test/startTestServices';
+import { startTestJellyfin } from '../../test/support/startTestServer';
+import { startTestServices } from '../../test/support/startTestServices';
 import { selectServers } from './servers';
 import { selectSettings, settingsChanged } from './settings';
 import { selectHasWriteFailed } from './storage';

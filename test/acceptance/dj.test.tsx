@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DJ_FAILURE_MESSAGE, openDj, renderAppWithDj, submitPrompt } from '../djScreens';
-import { press } from '../renderApp';
-import { SERVER_KINDS } from '../startTestServer';
+import { DJ_FAILURE_MESSAGE, openDj, renderAppWithDj, submitPrompt } from '../steps/dj';
+import { press } from '../support/renderApp';
+import { SERVER_KINDS } from '../support/startTestServer';
 
 it('acceptance 10: the privacy note must be accepted before the first use', async () => {
     await renderAppWithDj('jellyfin');

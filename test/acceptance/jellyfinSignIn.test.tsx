@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { selectServers } from '@/store/servers';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillJellyfinForm } from '../jellyfin/signInSteps';
-import { press, renderApp } from '../renderApp';
-import { startTestJellyfin } from '../startTestServer';
+import { fillJellyfinForm } from '../steps/jellyfinSignIn';
+import { press, renderApp } from '../support/renderApp';
+import { startTestJellyfin } from '../support/startTestServer';
 
 it('acceptance 1: a fresh install shows Onboarding, with no way to create an account', async () => {
     await renderApp();

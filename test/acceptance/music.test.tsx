@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
-import { openAlbum, waitUntilLoaded } from '../musicScreens';
-import { press, renderSignedInApp } from '../renderApp';
-import { SERVER_KINDS } from '../startTestServer';
+import { openAlbum, waitUntilLoaded } from '../steps/music';
+import { press, renderSignedInApp } from '../support/renderApp';
+import { SERVER_KINDS } from '../support/startTestServer';
 
 describe.each(SERVER_KINDS)('on %s', kind => {
     it('acceptance 9: Now Playing shows "FLAC 24-bit / 96 kHz" for a FLAC 24/96 album', async () => {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { ServerKind } from '@/domain/server';
-import { findCard, getMovieTitles, restartOffline } from '../browsing';
-import { press, renderSignedInApp } from '../renderApp';
-import { SERVER_KINDS } from '../startTestServer';
+import { findCard, getMovieTitles, restartOffline } from '../steps/browse';
+import { press, renderSignedInApp } from '../support/renderApp';
+import { SERVER_KINDS } from '../support/startTestServer';
 
 /** Opens a tab while online, until it shows `title`, and again after an offline restart. */
 async function openTabOffline(kind: ServerKind, tab: string, title: string) {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_TIMEOUTS } from '@/AppConfig';
-import { findBrowserProps, findDisplayedCode, openAddPlex } from '../plex/signInSteps';
-import { press } from '../renderApp';
-import { startTestPlex } from '../startTestServer';
+import { findBrowserProps, findDisplayedCode, openAddPlex } from '../steps/plexSignIn';
+import { press } from '../support/renderApp';
+import { startTestPlex } from '../support/startTestServer';
 
 it('acceptance 3: a cancelled browser sign-in shows a code, whose approval leads to server selection', async () => {
     const plex = await startTestPlex();

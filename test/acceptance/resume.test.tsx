@@ -1,8 +1,8 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findVideoProps, loadVideo, playVideoTo } from '../fakes/fakeViews';
-import { press, renderSignedInApp } from '../renderApp';
-import { SERVER_KINDS } from '../startTestServer';
+import { press, renderSignedInApp } from '../support/renderApp';
+import { SERVER_KINDS } from '../support/startTestServer';
 
 const { title } = DEMO_ITEMS.directPlayMovie;
 /** 40% of the demo movie's 10 minutes. */

@@ -2,8 +2,8 @@ import { Platform } from 'react-native';
 import type { DeviceCapabilities } from '@/domain/deviceCapabilities';
 import type { AppLifecycle, AppStatus, PlatformServices } from '@/platform/PlatformServices';
 import { createEmitter } from '@/utility/createEmitter';
-import { DEVICE_PROFILES } from '../deviceProfiles';
-import { TEST_DEVICE } from '../factories';
+import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
+import { TEST_DEVICE } from '../fixtures/factories';
 import {
     createFakeAudioOutput,
     createFakeAudioPlayer,

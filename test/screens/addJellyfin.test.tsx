@@ -3,9 +3,9 @@ import { Linking } from 'react-native';
 import { selectServers } from '@/store/servers';
 import type { FakeJellyfinOptions } from '../../dev/fake-servers/jellyfin/startFakeJellyfinServer';
 import { TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
-import { fillJellyfinForm, readQuickConnectCode } from '../jellyfin/signInSteps';
-import { press, renderApp } from '../renderApp';
-import { startTestJellyfin } from '../startTestServer';
+import { fillJellyfinForm, readQuickConnectCode } from '../steps/jellyfinSignIn';
+import { press, renderApp } from '../support/renderApp';
+import { startTestJellyfin } from '../support/startTestServer';
 
 const LOGIN = TEST_LOGINS.withoutProgress;
 const SIGN_IN_PATH = '/Users/AuthenticateByName';

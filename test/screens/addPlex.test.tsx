@@ -7,9 +7,9 @@ import {
     findBrowserProps,
     findDisplayedCode,
     openAddPlex,
-} from '../plex/signInSteps';
-import { press } from '../renderApp';
-import { startTestPlex } from '../startTestServer';
+} from '../steps/plexSignIn';
+import { press } from '../support/renderApp';
+import { startTestPlex } from '../support/startTestServer';
 
 /** No poll happens by itself during a test with these timeouts. */
 const WITHOUT_POLLING = { timeouts: { signInPollIntervalMs: 600_000 } };

@@ -4,9 +4,9 @@ import { readCredentials } from '@/media-servers/credentials';
 import { selectActiveServer, selectServers } from '@/store/servers';
 import type { FakePlex } from '../../dev/fake-servers/plex/startFakePlex';
 import { PLEX_HOME_LOGINS, TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
-import { approveInBrowser, findBrowserProps, openAddPlex } from '../plex/signInSteps';
-import { press, renderApp, type RenderedApp } from '../renderApp';
-import { startTestPlex } from '../startTestServer';
+import { approveInBrowser, findBrowserProps, openAddPlex } from '../steps/plexSignIn';
+import { press, renderApp, type RenderedApp } from '../support/renderApp';
+import { startTestPlex } from '../support/startTestServer';
 
 const { administrator, managed, withPin } = PLEX_HOME_LOGINS;
 

@@ -4,8 +4,8 @@ import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem, getShowEpisodes } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { findVideoProps } from '../fakes/fakeViews';
-import { press, renderSignedInApp } from '../renderApp';
-import { SERVER_KINDS } from '../startTestServer';
+import { press, renderSignedInApp } from '../support/renderApp';
+import { SERVER_KINDS } from '../support/startTestServer';
 
 const SHOW_CARD = /^Motel Andromeda, \d/;
 const EPISODE_CARD = /^Motel Andromeda, S1 · E3/;

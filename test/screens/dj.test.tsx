@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { createMusicLibrary } from '../createMusicLibrary';
-import { DJ_FAILURE_MESSAGE, openDj, renderAppWithDj, submitPrompt } from '../djScreens';
-import { press } from '../renderApp';
-import { SERVER_KINDS } from '../startTestServer';
+import { createMusicLibrary } from '../fixtures/createMusicLibrary';
+import { DJ_FAILURE_MESSAGE, openDj, renderAppWithDj, submitPrompt } from '../steps/dj';
+import { press } from '../support/renderApp';
+import { SERVER_KINDS } from '../support/startTestServer';
 
 /** Small enough to render quickly. The titles are "Jazz 1" to "Jazz 12". */
 const library = createMusicLibrary([{ genre: 'Jazz', trackCount: 12 }]);

@@ -3,8 +3,8 @@ import { createDemoLibrary } from '../../dev/demo-library/createDemoLibrary';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { press, renderApp, renderSignedInApp } from '../renderApp';
-import { SERVER_KINDS, startTestJellyfin, type TestServer } from '../startTestServer';
+import { press, renderApp, renderSignedInApp } from '../support/renderApp';
+import { SERVER_KINDS, startTestJellyfin, type TestServer } from '../support/startTestServer';
 
 const IN_PROGRESS_CARD = 'Kindling Season, 6 min left';
 const LAST_ROW = 'Recently Added in Music';

@@ -2,9 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createLargeLibrary } from '../../dev/demo-library/createLargeLibrary';
 import { createLooseTrackLibrary } from '../../dev/demo-library/createLooseTrackLibrary';
 import { LibraryBuilder } from '../../dev/demo-library/LibraryBuilder';
-import { findCard, getDataRequests, getMovieTitles, queryCard, selectLetter } from '../browsing';
-import { press, renderSignedInApp } from '../renderApp';
-import { SERVER_KINDS } from '../startTestServer';
+import {
+    findCard,
+    getDataRequests,
+    getMovieTitles,
+    queryCard,
+    selectLetter,
+} from '../steps/browse';
+import { press, renderSignedInApp } from '../support/renderApp';
+import { SERVER_KINDS } from '../support/startTestServer';
 
 const LARGE_LIBRARY = createLargeLibrary({ albumCount: 0 });
 const LIST_PATH = /^\/Items$/;

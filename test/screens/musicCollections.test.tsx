@@ -2,10 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectQueue } from '@/store/music-queue';
 import { DEMO_ITEMS, PLAYLIST_TITLES } from '../../dev/demo-library/demoItems';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { getDataRequests } from '../browsing';
-import { findNowPlaying, openAlbum, openPlaylist, waitUntilLoaded } from '../musicScreens';
-import { press, renderSignedInApp } from '../renderApp';
-import { SERVER_KINDS, type TestServer } from '../startTestServer';
+import { getDataRequests } from '../steps/browse';
+import { findNowPlaying, openAlbum, openPlaylist, waitUntilLoaded } from '../steps/music';
+import { press, renderSignedInApp } from '../support/renderApp';
+import { SERVER_KINDS, type TestServer } from '../support/startTestServer';
 
 const ALBUM_TITLE = DEMO_ITEMS.hiResAlbum.title;
 

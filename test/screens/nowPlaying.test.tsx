@@ -9,8 +9,8 @@ import {
     openAlbum,
     openPlaylist,
     waitUntilLoaded,
-} from '../musicScreens';
-import { press, renderSignedInApp } from '../renderApp';
+} from '../steps/music';
+import { press, renderSignedInApp } from '../support/renderApp';
 
 async function playAlbum() {
     const app = await renderSignedInApp('jellyfin');

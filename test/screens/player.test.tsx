@@ -3,9 +3,9 @@ import { BackHandler } from 'react-native';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { findVideoProps, loadVideo, playVideoTo } from '../fakes/fakeViews';
-import { press, renderApp, renderSignedInApp, type RenderOptions } from '../renderApp';
-import { startTestPlex } from '../startTestServer';
-import { playItem, selectPlayerOption, waitForNewVideo } from '../video/playerSteps';
+import { press, renderApp, renderSignedInApp, type RenderOptions } from '../support/renderApp';
+import { startTestPlex } from '../support/startTestServer';
+import { playItem, selectPlayerOption, waitForNewVideo } from '../steps/video';
 
 const CREDITS_START_MS = 560_000;
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ServerKind } from '@/domain/server';
-import { findCard, queryCard } from '../browsing';
-import { press, renderSignedInApp } from '../renderApp';
-import { SERVER_KINDS, type TestServer } from '../startTestServer';
+import { findCard, queryCard } from '../steps/browse';
+import { press, renderSignedInApp } from '../support/renderApp';
+import { SERVER_KINDS, type TestServer } from '../support/startTestServer';
 
 async function openSearch(kind: ServerKind) {
     const app = await renderSignedInApp(kind);

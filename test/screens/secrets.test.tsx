@@ -5,11 +5,11 @@ import { removeServer } from '@/store/servers/thunks';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { loadVideo, playVideoTo } from '../fakes/fakeViews';
-import { fillJellyfinForm } from '../jellyfin/signInSteps';
-import { openAlbum, waitUntilLoaded } from '../musicScreens';
-import { approveInBrowser, openAddPlex } from '../plex/signInSteps';
-import { press, renderApp } from '../renderApp';
-import { SERVER_KINDS, startTestJellyfin, startTestPlex } from '../startTestServer';
+import { fillJellyfinForm } from '../steps/jellyfinSignIn';
+import { openAlbum, waitUntilLoaded } from '../steps/music';
+import { approveInBrowser, openAddPlex } from '../steps/plexSignIn';
+import { press, renderApp } from '../support/renderApp';
+import { SERVER_KINDS, startTestJellyfin, startTestPlex } from '../support/startTestServer';
 
 const LOGIN = TEST_LOGINS.withProgress;
 

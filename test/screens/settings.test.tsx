@@ -3,8 +3,8 @@ import { selectActiveServer, selectServers } from '@/store/servers';
 import { selectSettings } from '@/store/settings';
 import { PLEX_HOME_LOGINS, TEST_LOGINS } from '../../dev/testLogins';
 import { getImageSources } from '../fakes/fakeViews';
-import { press, renderApp, renderSignedInApp } from '../renderApp';
-import { startTestJellyfin, startTestPlex } from '../startTestServer';
+import { press, renderApp, renderSignedInApp } from '../support/renderApp';
+import { startTestJellyfin, startTestPlex } from '../support/startTestServer';
 
 const EMPTY_HOME_TEXT = 'Nothing in progress yet';
 

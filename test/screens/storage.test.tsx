@@ -1,9 +1,9 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/screens/App';
 import { createFakePlatform } from '../fakes/createFakePlatform';
-import { press, renderSignedInApp } from '../renderApp';
-import { startTestJellyfin } from '../startTestServer';
-import { startTestServices } from '../startTestServices';
+import { press, renderSignedInApp } from '../support/renderApp';
+import { startTestJellyfin } from '../support/startTestServer';
+import { startTestServices } from '../support/startTestServices';
 
 describe('a failed storage read at launch', () => {
     async function launchWithFailedRead() {

@@ -1,7 +1,11 @@
 import type { VideoFormat } from '@/domain/mediaVersion';
 import type { PlaybackDecision } from '@/domain/playback';
-import { DEVICE_PROFILES } from '../../../test/deviceProfiles';
-import { createAudioTrack, createMediaVersion, createVideoFormat } from '../../../test/factories';
+import { DEVICE_PROFILES } from '../../../test/fixtures/deviceProfiles';
+import {
+    createAudioTrack,
+    createMediaVersion,
+    createVideoFormat,
+} from '../../../test/fixtures/factories';
 import { describeConversion } from './describeConversion';
 
 const DIRECT: PlaybackDecision = { mode: 'direct', reason: null };

@@ -1,6 +1,6 @@
 import type { DeviceCapabilities } from '@/domain/deviceCapabilities';
 import type { PlaybackDecision } from '@/domain/playback';
-import { DEVICE_PROFILES } from '../../../test/deviceProfiles';
+import { DEVICE_PROFILES } from '../../../test/fixtures/deviceProfiles';
 import { createVideoProfile } from './deviceProfile';
 
 const REMUX: PlaybackDecision = { mode: 'remux', reason: 'containerUnsupported' };

@@ -1,4 +1,4 @@
-import { setPlatformOs } from '../../../test/native/fakeNativeModules';
+import { setPlatformOs } from '../../../test/fakes/fakeNativeModules';
 import FastImage from '@d11/react-native-fast-image';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
@@ -23,7 +23,7 @@ jest.mock('react-native-device-info', () => ({
     getVersion: () => '1.0.0',
 }));
 jest.mock('react-native-keychain', () => ({}));
-jest.mock('react-native-video', () => jest.requireActual('../../../test/native/fakeVideoLibrary'));
+jest.mock('react-native-video', () => jest.requireActual('../../../test/fakes/fakeVideoLibrary'));
 jest.mock('react-native-webview', () => ({}));
 
 it('describes the device', () => {

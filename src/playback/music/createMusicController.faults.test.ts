@@ -4,7 +4,7 @@ import {
     playAlbum,
     setUpMusicController,
     type MusicSetup,
-} from '../../../test/setUpMusicController';
+} from '../../../test/support/setUpMusicController';
 
 async function failPlayback({ fakePlayer }: MusicSetup, failureCount: number): Promise<void> {
     for (let count = 0; count < failureCount; count++) {

@@ -1,6 +1,10 @@
 import type { Track } from '@/domain/items';
-import { createTrack } from '../../../test/factories';
-import { flushPromises, playAlbum, setUpMusicController } from '../../../test/setUpMusicController';
+import { createTrack } from '../../../test/fixtures/factories';
+import {
+    flushPromises,
+    playAlbum,
+    setUpMusicController,
+} from '../../../test/support/setUpMusicController';
 
 function createTrackWithFile(file: Partial<Track['file']>): Track {
     const track = createTrack();

@@ -5,7 +5,7 @@ import {
     createTracks,
     flushPromises,
     setUpMusicController,
-} from '../../../test/setUpMusicController';
+} from '../../../test/support/setUpMusicController';
 
 function setUpList(trackCount: number) {
     const setup = setUpMusicController({ tracks: createTracks(trackCount) });

@@ -1,7 +1,7 @@
 import { MediaServerError, type MediaServerErrorKind } from '@/media-servers/MediaServerError';
-import { createMediaVersion } from '../../../test/factories';
-import { createConditions } from '../../../test/video/createConditions';
-import { emitLoad, emitProgress } from '../../../test/video/playerActions';
+import { createMediaVersion } from '../../../test/fixtures/factories';
+import { createConditions } from '../../../test/fixtures/createConditions';
+import { emitLoad, emitProgress } from '../../../test/support/videoEvents';
 import {
     flushTasks,
     openVideo,
@@ -9,7 +9,7 @@ import {
     setUpVideoController,
     TIMEOUTS,
     type VideoTestContext,
-} from '../../../test/video/setUpVideoController';
+} from '../../../test/support/setUpVideoController';
 import { findAlternativeVersion } from './alternatives';
 
 const FALLBACK = { mode: 'transcode', reason: 'directPlayFailed' };

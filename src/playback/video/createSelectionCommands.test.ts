@@ -1,7 +1,11 @@
 import type { PlaybackConditions } from '@/playback/decidePlaybackMode';
-import { createAudioTrack, createMediaVersion, createSubtitleTrack } from '../../../test/factories';
-import { emitLoad, emitProgress } from '../../../test/video/playerActions';
-import { flushTasks, openVideo, playVideo } from '../../../test/video/setUpVideoController';
+import {
+    createAudioTrack,
+    createMediaVersion,
+    createSubtitleTrack,
+} from '../../../test/fixtures/factories';
+import { emitLoad, emitProgress } from '../../../test/support/videoEvents';
+import { flushTasks, openVideo, playVideo } from '../../../test/support/setUpVideoController';
 import { getPlayerAudioTrack, getPlayerTextTrack } from './streamRules';
 
 const spanishAudio = createAudioTrack({ id: '2', embeddedIndex: 1, language: 'spa' });

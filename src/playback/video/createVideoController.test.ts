@@ -1,13 +1,13 @@
 import { MediaServerError } from '@/media-servers/MediaServerError';
-import { createProgress } from '../../../test/factories';
-import { emitLoad, emitProgress, emitStart } from '../../../test/video/playerActions';
+import { createProgress } from '../../../test/fixtures/factories';
+import { emitLoad, emitProgress, emitStart } from '../../../test/support/videoEvents';
 import {
     flushTasks,
     openVideo,
     playVideo,
     RESUME_POSITION_MS,
     setUpVideoController,
-} from '../../../test/video/setUpVideoController';
+} from '../../../test/support/setUpVideoController';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,4 +1,4 @@
-import { createTrack } from '../../../test/factories';
+import { createTrack } from '../../../test/fixtures/factories';
 import { createAlbumRows, getAlbumBadge } from './albumRows';
 
 const flacTrack = createTrack();

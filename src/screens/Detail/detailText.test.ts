@@ -1,5 +1,5 @@
 import type { ItemDetail } from '@/domain/items';
-import { createEpisode, createMovie, createProgress } from '../../../test/factories';
+import { createEpisode, createMovie, createProgress } from '../../../test/fixtures/factories';
 import {
     formatEpisodeReference,
     formatEpisodeStatus,

@@ -1,8 +1,12 @@
 import type { PlaybackDecision } from '@/domain/playback';
 import type { PlaybackConditions } from '@/playback/decidePlaybackMode';
-import { createAudioTrack, createMediaVersion, createVideoFormat } from '../../../test/factories';
-import { createConditions } from '../../../test/video/createConditions';
-import { createStreamSession } from '../../../test/video/setUpProgressReporter';
+import {
+    createAudioTrack,
+    createMediaVersion,
+    createVideoFormat,
+} from '../../../test/fixtures/factories';
+import { createConditions } from '../../../test/fixtures/createConditions';
+import { createStreamSession } from '../../../test/support/setUpProgressReporter';
 import { describeStream } from './describeStream';
 
 const selection = {

@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { SEARCH_GROUPS, type MediaItem, type SearchGroup } from '@/domain/items';
 import type { SearchClient } from '@/media-servers/MediaServerClient';
 import { MediaServerError } from '@/media-servers/MediaServerError';
-import { createMovie } from '../../../test/factories';
+import { createMovie } from '../../../test/fixtures/factories';
 import { useServerSearch } from './useServerSearch';
 
 type GroupResponse = MediaItem[] | Promise<never>;

@@ -1,7 +1,11 @@
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { SERVER_KINDS, startTestPlex, startTestServer } from '../../../test/startTestServer';
-import { startTestServices } from '../../../test/startTestServices';
-import { waitUntil } from '../../../test/waitUntil';
+import {
+    SERVER_KINDS,
+    startTestPlex,
+    startTestServer,
+} from '../../../test/support/startTestServer';
+import { startTestServices } from '../../../test/support/startTestServices';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { selectActiveServer } from '../servers';
 import { selectConnectionType } from './index';
 

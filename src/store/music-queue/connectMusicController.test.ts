@@ -1,11 +1,11 @@
 import { DEMO_ITEMS } from '../../../dev/demo-library/demoItems';
 import { findDemoItem } from '../../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../../dev/testLogins';
-import { createTrack } from '../../../test/factories';
+import { createTrack } from '../../../test/fixtures/factories';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { SERVER_KINDS, startTestServer } from '../../../test/startTestServer';
-import { startTestServices } from '../../../test/startTestServices';
-import { waitUntil } from '../../../test/waitUntil';
+import { SERVER_KINDS, startTestServer } from '../../../test/support/startTestServer';
+import { startTestServices } from '../../../test/support/startTestServices';
+import { waitUntil } from '../../../test/support/waitUntil';
 import type { ServerKind } from '@/domain/server';
 import { selectActiveServerId } from '../servers';
 import { removeServer, saveSignIn } from '../servers/thunks';

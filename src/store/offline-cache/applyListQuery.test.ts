@@ -1,6 +1,11 @@
 import type { MediaItem } from '@/domain/items';
 import type { ListQuery } from '@/domain/library';
-import { createAlbum, createMovie, createProgress, createShow } from '../../../test/factories';
+import {
+    createAlbum,
+    createMovie,
+    createProgress,
+    createShow,
+} from '../../../test/fixtures/factories';
 import { applyListQuery } from './applyListQuery';
 
 const LIST_QUERY: ListQuery = {

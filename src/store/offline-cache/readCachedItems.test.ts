@@ -1,6 +1,6 @@
 import type { MediaItem } from '@/domain/items';
 import type { ListQuery } from '@/domain/library';
-import { createAlbum, createMovie, createTrack } from '../../../test/factories';
+import { createAlbum, createMovie, createTrack } from '../../../test/fixtures/factories';
 import { createMemoryStorage } from '../../../test/fakes/createMemoryStorage';
 import { recentlyAddedQuery } from '../api/home';
 import { libraryPageQuery } from '../api/library';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { MediaItem } from '@/domain/items';
-import { createAlbum, createMovie, createTrack } from '../../../test/factories';
+import { createAlbum, createMovie, createTrack } from '../../../test/fixtures/factories';
 import { createSearchIndex, findIndexedItems } from './searchIndex';
 
 const MOVIES = [

@@ -1,8 +1,8 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { startTestJellyfin } from '../../../test/startTestServer';
-import { startTestServices } from '../../../test/startTestServices';
-import { waitUntil } from '../../../test/waitUntil';
+import { startTestJellyfin } from '../../../test/support/startTestServer';
+import { startTestServices } from '../../../test/support/startTestServices';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { selectActiveServer, selectServers } from './index';
 import { editServerAddresses, removeServer, saveSignIn } from './thunks';
 

@@ -1,6 +1,6 @@
 import type { Track } from '@/domain/items';
 import type { TrackFilter } from '@/media-servers/MediaServerClient';
-import { addCleanup } from '../../cleanup';
+import { addCleanup } from '../../support/cleanup';
 import type { GetContract } from '../Contract';
 import { FIRST_PAGE, getElement, getIds, requireValue } from '../discoverItems';
 

@@ -1,5 +1,5 @@
 import type { Playlist } from '@/domain/items';
-import { addCleanup } from '../../cleanup';
+import { addCleanup } from '../../support/cleanup';
 import type { GetContract } from '../Contract';
 import { FIRST_PAGE, getElement, getIds } from '../discoverItems';
 

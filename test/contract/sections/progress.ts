@@ -1,5 +1,5 @@
 import type { ItemDetail } from '@/domain/items';
-import { addCleanup } from '../../cleanup';
+import { addCleanup } from '../../support/cleanup';
 import type { GetContract } from '../Contract';
 import { getElement, getIds, requireValue } from '../discoverItems';
 import { findPlainMovie, markWatched, playVideo } from '../playVideo';

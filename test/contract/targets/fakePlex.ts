@@ -1,6 +1,6 @@
 import type { FakePlex } from '../../../dev/fake-servers/plex/startFakePlex';
 import type { TestLogin } from '../../../dev/testLogins';
-import { TEST_CLIENT_CONTEXT } from '../../clientContext';
+import { TEST_CLIENT_CONTEXT } from '../../fixtures/clientContext';
 import type { ContractTarget } from '../ContractTarget';
 
 export function createFakePlexTarget(plex: FakePlex, login: TestLogin): ContractTarget {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { discoverServer } from '@/media-servers/jellyfin/discoverServer';
 import { signInWithPassword } from '@/media-servers/jellyfin/signIn';
-import { TEST_CLIENT_CONTEXT } from '../../clientContext';
+import { TEST_CLIENT_CONTEXT } from '../../fixtures/clientContext';
 import type { ContractTarget } from '../ContractTarget';
 
 interface JellyfinLogin {

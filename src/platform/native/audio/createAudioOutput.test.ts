@@ -1,6 +1,6 @@
-import { nativeAudioOutput, setPlatformOs } from '../../../../test/native/fakeNativeModules';
+import { nativeAudioOutput, setPlatformOs } from '../../../../test/fakes/fakeNativeModules';
 import { Platform } from 'react-native';
-import { waitUntil } from '../../../../test/waitUntil';
+import { waitUntil } from '../../../../test/support/waitUntil';
 import { createAudioOutput } from './createAudioOutput';
 
 const ANDROID_SPEAKER = { portType: '2', name: 'Pixel 9', sampleRateHz: 48_000 };

@@ -1,14 +1,14 @@
-import { getNowPlayingState, nativeMediaSession } from '../../../../test/native/fakeNativeModules';
+import { getNowPlayingState, nativeMediaSession } from '../../../../test/fakes/fakeNativeModules';
 import {
     emitViewEvent,
     getVideoProps,
     videoCommands,
-} from '../../../../test/native/fakeVideoLibrary';
-import { setUpAudioPlayer } from '../../../../test/native/setUpAudioPlayer';
+} from '../../../../test/fakes/fakeVideoLibrary';
+import { setUpAudioPlayer } from '../../../../test/support/setUpAudioPlayer';
 import type { PlayerEvent } from '../specs/NativeMediaSession';
 
 jest.mock('react-native-video', () =>
-    jest.requireActual('../../../../test/native/fakeVideoLibrary'),
+    jest.requireActual('../../../../test/fakes/fakeVideoLibrary'),
 );
 
 const SOURCE = { uri: 'http://127.0.0.1/track.flac', headers: { Accept: '*/*' }, isHls: false };

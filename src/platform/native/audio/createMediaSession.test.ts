@@ -1,6 +1,6 @@
-import { getNowPlayingState, nativeMediaSession } from '../../../../test/native/fakeNativeModules';
+import { getNowPlayingState, nativeMediaSession } from '../../../../test/fakes/fakeNativeModules';
 import axios from 'axios';
-import { waitUntil } from '../../../../test/waitUntil';
+import { waitUntil } from '../../../../test/support/waitUntil';
 import type { NowPlayingInfo, RemoteCommand } from '../../audio';
 import type { ImageSource } from '../../components';
 import type { Interruption } from '../specs/NativeMediaSession';

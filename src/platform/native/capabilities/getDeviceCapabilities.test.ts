@@ -1,7 +1,7 @@
-import { nativeDeviceCapabilities, setPlatformOs } from '../../../../test/native/fakeNativeModules';
+import { nativeDeviceCapabilities, setPlatformOs } from '../../../../test/fakes/fakeNativeModules';
 import { getDeviceId } from 'react-native-device-info';
 import type { DeviceCapabilities } from '@/domain/deviceCapabilities';
-import { createDecoderReport } from '../../../../test/deviceProfiles';
+import { createDecoderReport } from '../../../../test/fixtures/deviceProfiles';
 import type { DecoderReport } from '../specs/NativeDeviceCapabilities';
 import { getDeviceCapabilities } from './getDeviceCapabilities';
 

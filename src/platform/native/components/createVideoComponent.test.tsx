@@ -1,17 +1,17 @@
-import { nativeMediaSession, setPlatformOs } from '../../../../test/native/fakeNativeModules';
+import { nativeMediaSession, setPlatformOs } from '../../../../test/fakes/fakeNativeModules';
 import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import {
     emitViewEvent,
     getVideoProps,
     videoCommands,
-} from '../../../../test/native/fakeVideoLibrary';
+} from '../../../../test/fakes/fakeVideoLibrary';
 import type { VideoHandle, VideoProps } from '../../components';
 import { createMediaSession } from '../audio/createMediaSession';
 import { createVideoComponent } from './createVideoComponent';
 
 jest.mock('react-native-video', () =>
-    jest.requireActual('../../../../test/native/fakeVideoLibrary'),
+    jest.requireActual('../../../../test/fakes/fakeVideoLibrary'),
 );
 
 const EMPTY_LOAD_EVENT = {

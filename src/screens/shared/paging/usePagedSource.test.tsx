@@ -4,9 +4,9 @@ import { Provider } from 'react-redux';
 import type { PageRange } from '@/domain/library';
 import { MediaServerError } from '@/media-servers/MediaServerError';
 import { defineServerQuery } from '@/store/api/defineServerQuery';
-import { addCleanup } from '../../../../test/cleanup';
-import { startTestJellyfin } from '../../../../test/startTestServer';
-import { startTestServices } from '../../../../test/startTestServices';
+import { addCleanup } from '../../../../test/support/cleanup';
+import { startTestJellyfin } from '../../../../test/support/startTestServer';
+import { startTestServices } from '../../../../test/support/startTestServices';
 import { usePagedSource } from './usePagedSource';
 
 const WAIT_OPTIONS = { timeout: 20_000 };

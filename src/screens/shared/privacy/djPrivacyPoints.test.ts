@@ -1,7 +1,7 @@
 import { readCredentials } from '@/media-servers/credentials';
 import { selectActiveServer } from '@/store/servers';
-import { setUpDjBuilder } from '../../../../test/setUpDjBuilder';
-import { SERVER_KINDS } from '../../../../test/startTestServer';
+import { setUpDjBuilder } from '../../../../test/support/setUpDjBuilder';
+import { SERVER_KINDS } from '../../../../test/support/startTestServer';
 import { DJ_PRIVACY_POINTS } from './djPrivacyPoints';
 
 const REQUEST = { prompt: 'Night drive', playlistLength: 10 } as const;
