@@ -51,7 +51,7 @@ interface PreviewHeaderProps {
 
 export function PreviewHeader({ name, tracks, onPlay, onSave }: PreviewHeaderProps): ReactNode {
     const isLargeText = useIsLargeText();
-    const hasLabelSpace = isLargeText || useWindowDimensions().width >= MIN_FULL_LABEL_WINDOW_WIDTH;
+    const hasLabelSpace = useWindowDimensions().width >= MIN_FULL_LABEL_WINDOW_WIDTH || isLargeText;
     const isDisabled = !useIsOnline() || tracks.length === 0;
 
     return (
