@@ -171,6 +171,8 @@ export interface PlaybackClient {
 export interface ProgressReport extends PlaybackPosition {
     session: StreamSession;
     event: 'start' | 'progress' | 'pause' | 'stop';
+    /** Set in the first report after the playback has moved to another stream. */
+    replacedSession?: StreamSession;
 }
 
 export interface DelayedProgress extends PlaybackPosition {

@@ -14,6 +14,8 @@ export interface PlaybackReports {
     /** Call it on every progress event; it sends a report at most every 10 s. */
     reportProgress(positionMs: number): void;
     reportPause(positionMs: number): void;
+    /** Continues with other tracks or another stream. Jellyfin would count a new start as a play. */
+    reportSessionChange(session: StreamSession, positionMs: number): void;
     /** Resolves once the report is delivered, or persisted for the next reconnect. */
     reportStop(positionMs: number): Promise<void>;
 }

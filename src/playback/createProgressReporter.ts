@@ -1,3 +1,4 @@
+import type { StreamSession } from '@/domain/playback';
 import { hasReachedWatchedThreshold, type Progress } from '@/domain/progress';
 import type { ProgressClient, ProgressReport } from '@/media-servers/MediaServerClient';
 import { getErrorKind } from '@/media-servers/MediaServerError';
@@ -60,7 +61,8 @@ export function createProgressReporter(
     }
 
     function startReports(playback: ReportedPlayback): PlaybackReports {
-        const { serverId, session, durationMs } = playback;
+        const { serverId, durationMs } = playback;
+        let { session } = playback;
         const { itemId, versionId } = session;
         let latestReport: ProgressReport | null = null;
         let reportedAt = 0;
@@ -71,7 +73,7 @@ export function createProgressReporter(
             entry: PendingProgress | null,
         ): Promise<void> {
             // Skipping outdated reports keeps the queue short while the server does not respond.
-            if (report.event !== 'start' && report !== latestReport) {
+            if (report !== latestReport && report.event !== 'start' && !report.replacedSession) {
                 return;
             }
             const isSettled = await attemptDelivery(async () => {
@@ -92,6 +94,7 @@ export function createProgressReporter(
         async function queueReport(
             event: ProgressReport['event'],
             exactPositionMs: number,
+            replacedSession?: StreamSession,
         ): Promise<void> {
             if (!activePlaybacks.has(playback)) {
                 return;
@@ -100,7 +103,7 @@ export function createProgressReporter(
                 activePlaybacks.delete(playback);
             }
             const position = { positionMs: Math.max(Math.round(exactPositionMs), 0), durationMs };
-            const report = { ...position, session, event };
+            const report = { ...position, session, event, replacedSession };
             latestReport = report;
             reportedAt = Date.now();
             const entry = shouldPersist(report)
@@ -124,6 +127,12 @@ export function createProgressReporter(
                 }
             },
             reportPause: positionMs => void queueReport('pause', positionMs),
+            reportSessionChange(nextSession, positionMs) {
+                const replacedSession = nextSession.id === session.id ? undefined : session;
+                session = nextSession;
+                const event = latestReport?.event === 'pause' ? 'pause' : 'progress';
+                void queueReport(event, positionMs, replacedSession);
+            },
             reportStop: positionMs => queueReport('stop', positionMs),
         };
     }

@@ -148,6 +148,21 @@ describe('progress reports', () => {
         expect(countRequests('/ping')).toBe(1);
     });
 
+    it('stops the session of a replaced stream', async () => {
+        const replacedSession = (await openStream(DIRECT)).session;
+        const report = createReport(await openStream(TRANSCODE), 'progress');
+
+        await client.progress.sendReport({ ...report, replacedSession });
+
+        const timelines = plex.requests
+            .filter(({ path }) => path === '/:/timeline')
+            .map(({ headers, query }) => [headers['x-plex-session-identifier'], query.state]);
+        expect(timelines).toEqual([
+            [replacedSession.id, 'stopped'],
+            [report.session.id, 'playing'],
+        ]);
+    });
+
     it("returns the owner's message when the server ends the playback", async () => {
         plex.settings.terminationText = 'Time for bed';
 

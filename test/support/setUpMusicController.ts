@@ -85,7 +85,7 @@ function createMemoryMusicStore(): MemoryMusicStore {
             serverChanges.emit();
         },
         getQueue: () => (queue?.serverId === activeServerId ? queue : null),
-        setQueue: newQueue => (queue = newQueue),
+        setQueue: (_serverId, newQueue) => (queue = newQueue),
         getPosition: () => position,
         setPosition: (serverId, newPosition) =>
             (position = queue?.serverId === serverId ? newPosition : position),
@@ -160,6 +160,7 @@ function createRecordingReporter(reports: string[]): ProgressReporter {
             reports.push(`start ${itemId}`);
             return {
                 reportProgress: () => undefined,
+                reportSessionChange: () => undefined,
                 reportPause: positionMs => reports.push(`pause ${itemId} ${positionMs}`),
                 reportStop: async positionMs => void reports.push(`stop ${itemId} ${positionMs}`),
             };

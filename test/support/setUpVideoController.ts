@@ -53,6 +53,7 @@ function createStreamServer(conditions: PlaybackConditions) {
                 source: { uri: `${server.baseUrl}/${id}`, headers: {}, isHls },
                 session: createStreamSession({
                     id,
+                    versionId: request.version.id,
                     mode: decision.mode,
                     transcodeId: isHls ? id : null,
                     audioTrackId: audioTrack?.id,

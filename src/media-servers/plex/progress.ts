@@ -47,21 +47,27 @@ async function ensureWatched(connection: ServerConnection, itemId: string): Prom
     }
 }
 
+function sendTimeline(connection: ServerConnection, report: ProgressReport): Promise<unknown> {
+    const { session, event } = report;
+    return connection.request({
+        method: 'POST',
+        path: '/:/timeline',
+        query: { ...createTimelineQuery(session.itemId, report), state: TIMELINE_STATES[event] },
+        headers: { 'X-Plex-Session-Identifier': session.id },
+    });
+}
+
 export async function sendReport(
     connection: ServerConnection,
     report: ProgressReport,
 ): Promise<{ terminationMessage: string | null }> {
-    const { session, event } = report;
+    const { session, event, replacedSession } = report;
+    // Plex lists each session identifier as playing until it is stopped.
+    if (replacedSession) {
+        await sendTimeline(connection, { ...report, session: replacedSession, event: 'stop' });
+    }
     const [body] = await Promise.all([
-        connection.request({
-            method: 'POST',
-            path: '/:/timeline',
-            query: {
-                ...createTimelineQuery(session.itemId, report),
-                state: TIMELINE_STATES[event],
-            },
-            headers: { 'X-Plex-Session-Identifier': session.id },
-        }),
+        sendTimeline(connection, report),
         // Plex ends an encoder whose segments are not read.
         event === 'pause' ? sendTranscoderCommand(connection, session, 'ping') : null,
     ]);

@@ -163,3 +163,45 @@ describe('quality', () => {
         expect([...server.openSessionIds]).toEqual([getSession().stream?.session.id]);
     });
 });
+
+describe('reports', () => {
+    it('continue with a new stream, without a second start', async () => {
+        const { controller, getSentReports } = await playTo300Seconds();
+
+        controller.selectQuality(2_000);
+        await flushTasks();
+        await controller.stop();
+
+        expect(getSentReports()).toEqual(['start 240000', 'progress 300000', 'stop 300000']);
+    });
+
+    it('name the stream that was replaced', async () => {
+        const { controller, progressClient } = await playTo300Seconds();
+
+        controller.selectQuality(2_000);
+        await flushTasks();
+
+        expect(progressClient.sendReport.mock.lastCall?.[0]).toMatchObject({
+            session: { id: 'session-2' },
+            replacedSession: { id: 'session-1' },
+        });
+    });
+
+    it('name a track that is switched in the player', async () => {
+        const { controller, progressClient } = await playTo300Seconds();
+
+        controller.selectAudioTrack(spanishAudio);
+        await flushTasks();
+
+        expect(progressClient.sendReport.mock.lastCall?.[0].session.audioTrackId).toBe('2');
+    });
+
+    it('stop for another version', async () => {
+        const { controller, getSentReports } = await playTo300Seconds();
+
+        controller.selectVersion(createMediaVersion({ id: 'other-version' }));
+        await flushTasks();
+
+        expect(getSentReports()).toEqual(['start 240000', 'stop 300000']);
+    });
+});

@@ -35,6 +35,7 @@ export function createSelectionCommands(
                     stream.conditions,
                 ),
             });
+            streams.getReports()?.reportTracks(selection);
         } else {
             streams.open();
         }

@@ -1,3 +1,4 @@
+import type { StreamSession } from '@/domain/playback';
 import { getErrorKind, type MediaServerErrorKind } from '@/media-servers/MediaServerError';
 import { createStreamReports, type StreamReports } from './createStreamReports';
 import type { PlaybackFailure } from './playbackSession';
@@ -81,6 +82,18 @@ export function createStreamManager(context: PlaybackContext): StreamManager {
         return requestStream(context, detailSelection, conditions, startPositionMs);
     }
 
+    /** Another version is another playback, since Jellyfin 12 keeps a position per version. */
+    function moveReportsTo(session: StreamSession): void {
+        if (reports?.versionId === session.versionId) {
+            reports.replaceSession(session);
+            return;
+        }
+        void close();
+        reports = createStreamReports(context, session, message =>
+            fail({ kind: 'terminated', message }),
+        );
+    }
+
     /** The old stream closes last: while the player holds it, a request would restart its encoder. */
     function activateStream(stream: OpenedStream): void {
         // The user can have seeked during the request.
@@ -88,12 +101,9 @@ export function createStreamManager(context: PlaybackContext): StreamManager {
         const startPositionMs = hasStartPosition ? positionMs : stream.startPositionMs;
         hasStartPosition = true;
         dispatch({ type: 'streamOpened', stream: { ...stream, startPositionMs } });
-        void close();
+        moveReportsTo(stream.session);
         timeline.setDuration(getSession().selection?.version.durationMs ?? 0);
         timeline.startAt(startPositionMs);
-        reports = createStreamReports(context, stream.session, message =>
-            fail({ kind: 'terminated', message }),
-        );
     }
 
     function handleRequestError(error: unknown): void {
