@@ -25,14 +25,14 @@ export interface SavedPosition {
     track: Track | null;
 }
 
-/** What the controller needs from the app's state. There is one queue, of one saved server. */
+/** What the controller needs from the app's state. Each saved server has its own queue. */
 export interface MusicStore {
     getActiveServerId(): string | null;
-    /** Null when there is no queue, or when it belongs to a server other than the active one. */
+    /** The active server's queue, or null when it has none. */
     getQueue(): ServerQueue | null;
-    setQueue(queue: ServerQueue | null): void;
+    setQueue(serverId: string, queue: ServerQueue | null): void;
     getPosition(): SavedPosition;
-    /** Ignored unless the queue belongs to `serverId`. */
+    /** Ignored unless `serverId` has a queue. */
     setPosition(serverId: string, position: SavedPosition): void;
     /** Returns the function that removes the listener. */
     addServerChangeListener(listener: () => void): () => void;

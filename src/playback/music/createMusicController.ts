@@ -88,7 +88,7 @@ export function createMusicController(dependencies: MusicDependencies): MusicCon
     function editQueue(action: QueueAction): void {
         const queue = store.getQueue();
         if (queue) {
-            store.setQueue(applyAction(queue, action));
+            store.setQueue(queue.serverId, applyAction(queue, action));
             player?.prefetchNextTrack();
         }
     }

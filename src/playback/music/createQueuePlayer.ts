@@ -93,7 +93,7 @@ export function createQueuePlayer(
         player.unloadTrack();
         currentTrackId = queue ? getCurrentEntry(queue)?.trackId : undefined;
         updateState({ positionMs: 0, isDeliveryKnown: false, convertedCodec: null });
-        store.setQueue(queue);
+        store.setQueue(serverId, queue);
         savePosition();
         if (isPlaying && currentTrackId !== undefined) {
             startPlayback(currentTrackId);

@@ -43,17 +43,16 @@ async function playDemoAlbum(kind: ServerKind = 'jellyfin') {
 }
 
 /** The ids have the length of Jellyfin's, which are the longer kind. */
-async function playFullQueue() {
-    const setup = await playDemoAlbum();
+function createFullQueue() {
     const tracks = Array.from({ length: 20_000 }, (_, index) =>
         createTrack({ id: String(index).padStart(32, 'f') }),
     );
-    setup.musicController.playTracks({
-        title: 'Everything',
-        tracks,
-        startIndex: 19_999,
-        isShuffled: true,
-    });
+    return { title: 'Everything', tracks, startIndex: 19_999, isShuffled: true };
+}
+
+async function playFullQueue() {
+    const setup = await playDemoAlbum();
+    setup.musicController.playTracks(createFullQueue());
     await setup.flushState();
     return setup;
 }
@@ -123,6 +122,18 @@ describe('with 20,000 entries', () => {
         expect(Math.max(...rowLengths)).toBeLessThan(1_200_000);
     });
 
+    it('stores no row above 2 MB when a second user has a full queue too', async () => {
+        const { store, server, platform, musicController, flushState } = await playFullQueue();
+        await store.dispatch(saveSignIn(server.createSignInResult(TEST_LOGINS.withoutProgress)));
+
+        musicController.playTracks(createFullQueue());
+        await flushState();
+
+        expect(platform.keyValueStorage.rows.get('persist:musicOrder')!.length).toBeLessThan(
+            2_000_000,
+        );
+    });
+
     it('writes less than 10 kB for a track change', async () => {
         const { platform, musicController, flushState } = await playFullQueue();
         const setItem = jest.spyOn(platform.keyValueStorage, 'setItem');
@@ -137,15 +148,14 @@ describe('with 20,000 entries', () => {
 });
 
 it('writes a track change at once in the background, where timers can be stopped', async () => {
-    const { platform, flushState } = await playDemoAlbum();
+    const { platform, serverId, flushState } = await playDemoAlbum();
     platform.appLifecycle.setStatus('background');
     await flushState();
 
     platform.audioPlayer.emit({ type: 'end' });
 
-    expect(JSON.parse(platform.keyValueStorage.rows.get('persist:musicCursor')!).currentIndex).toBe(
-        '2',
-    );
+    const row = JSON.parse(platform.keyValueStorage.rows.get('persist:musicCursor')!);
+    expect(JSON.parse(row.byServerId)[serverId].currentIndex).toBe(2);
 });
 
 it('hides the queue from another user of the same server', async () => {
@@ -154,6 +164,19 @@ it('hides the queue from another user of the same server', async () => {
     await store.dispatch(saveSignIn(server.createSignInResult(TEST_LOGINS.withoutProgress)));
 
     expect(selectQueue(store.getState())).toBeNull();
+});
+
+it('keeps the queue and position of a user while another one plays music', async () => {
+    const { store, server, platform, musicController, tracks } = await playDemoAlbum();
+    platform.audioPlayer.emit({ type: 'progress', positionMs: 4_000 });
+    const expectedQueue = selectQueue(store.getState());
+    await store.dispatch(saveSignIn(server.createSignInResult(TEST_LOGINS.withoutProgress)));
+    musicController.playTracks({ title: 'One track', tracks: tracks.slice(0, 1) });
+
+    await store.dispatch(saveSignIn(server.createSignInResult()));
+
+    expect(selectQueue(store.getState())).toEqual(expectedQueue);
+    expect(musicController.getState()).toMatchObject({ status: 'paused', positionMs: 4_000 });
 });
 
 it('leaves no track in storage once its server is removed', async () => {

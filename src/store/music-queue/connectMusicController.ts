@@ -3,7 +3,13 @@ import type { MusicController, MusicStore } from '@/playback/music/MusicControll
 import type { ProgressReporter } from '@/playback/ProgressReporter';
 import { selectActiveServerId } from '../servers';
 import type { StoreContext } from '../types';
-import { positionSaved, queueChanged, selectQueue, selectSavedPosition } from './index';
+import {
+    positionSaved,
+    queueChanged,
+    queueCleared,
+    selectQueue,
+    selectSavedPosition,
+} from './index';
 
 function createMusicStore({ store, platform, flushState }: StoreContext): MusicStore {
     function flushInBackground(): void {
@@ -15,8 +21,8 @@ function createMusicStore({ store, platform, flushState }: StoreContext): MusicS
     return {
         getActiveServerId: () => selectActiveServerId(store.getState()),
         getQueue: () => selectQueue(store.getState()),
-        setQueue(queue) {
-            store.dispatch(queueChanged(queue));
+        setQueue(serverId, queue) {
+            store.dispatch(queue ? queueChanged(queue) : queueCleared(serverId));
             flushInBackground();
         },
         getPosition: () => selectSavedPosition(store.getState()),
