@@ -1,6 +1,7 @@
 import type { ViewToken } from '@shopify/flash-list';
 import {
     useCallback,
+    useDeferredValue,
     useMemo,
     type ComponentProps,
     type ReactElement,
@@ -10,6 +11,7 @@ import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { ScreenList } from '@/components/ScreenList';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { PAGE_SIZE } from '@/domain/library';
 import { t } from '@/localisation';
 import type { ListSource } from './ListSource';
 import { PageErrorBanner } from './PageErrorBanner';
@@ -36,6 +38,16 @@ export interface PagedListProps<Item> extends Omit<
 }
 
 /**
+ * Gives the first page one render before the rest. FlashList places cells at 200 points each until
+ * it has measured one, and that error adds up to hundreds of mounted cells in a long list.
+ */
+function useIndexes(totalCount: number): number[] {
+    const deferredCount = useDeferredValue(totalCount, 0);
+    const length = Math.min(totalCount, Math.max(deferredCount, PAGE_SIZE));
+    return useMemo(() => Array.from({ length }, (_, index) => index), [length]);
+}
+
+/**
  * A screen's list over a `ListSource`. It has its full length from the first page on, so it can
  * scroll to any index. `ListEmptyComponent` shows when the list is empty or its first page failed.
  */
@@ -48,10 +60,7 @@ export function PagedList<Item>({
     ...listProps
 }: PagedListProps<Item>): ReactNode {
     const { totalCount, getItem, errorKind } = source;
-    const indexes = useMemo(
-        () => Array.from({ length: totalCount ?? 0 }, (_, index) => index),
-        [totalCount],
-    );
+    const indexes = useIndexes(totalCount ?? 0);
 
     const renderCell = useCallback(
         ({ index }: { index: number }) => {
