@@ -24,6 +24,7 @@ export interface ItemFields {
     genreNames?: string[];
     posterFile?: string;
     backdropFile?: string;
+    logoFile?: string;
 }
 
 type CreditedFields = ItemFields & { credits?: DemoCredits };
@@ -131,6 +132,7 @@ export class LibraryBuilder {
             overview: null,
             posterFile: null,
             backdropFile: null,
+            logoFile: null,
             album,
             durationMs: fields.audio.durationMs,
             ...fields,
@@ -161,6 +163,7 @@ export class LibraryBuilder {
             genres: (fields.genreNames ?? []).map(name => this.getGenre(name)),
             posterFile: fields.posterFile ?? null,
             backdropFile: fields.backdropFile ?? null,
+            logoFile: fields.logoFile ?? null,
         };
     }
 

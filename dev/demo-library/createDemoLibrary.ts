@@ -1,7 +1,7 @@
 import catalog from './catalog.json';
 import { type AudioFormatName, MELODIES } from './clips';
 import { createDemoActivity } from './createDemoActivity';
-import { DEMO_ITEMS, SECTION_TITLES } from './demoItems';
+import { DEMO_ITEMS, LOGO_FILE, SECTION_TITLES } from './demoItems';
 import { describeAudioFile } from './describeAudioFile';
 import { getCyclicElement } from './getCyclicElement';
 import { findDemoItem } from './items';
@@ -46,6 +46,7 @@ function mapVideoEntry(entry: (typeof catalog.movies)[number], index: number) {
         genreNames: entry.genres,
         posterFile: `artwork/${entry.poster}`,
         backdropFile: `artwork/${entry.backdrop}`,
+        logoFile: entry.title === DEMO_ITEMS.movieWithLogo.title ? LOGO_FILE : undefined,
         credits: {
             contentRating: entry.content_rating,
             communityRating: entry.community_rating,

@@ -17,6 +17,8 @@ export const DEMO_ITEMS = {
     mkvMovie: { type: 'movie', title: 'Crown of Antlers' },
     /** The versions are named "4K HDR", "1080p" and "720p". */
     multiVersionMovie: { type: 'movie', title: 'Aphelion Drift' },
+    /** The only item with logo artwork, `LOGO_FILE`. */
+    movieWithLogo: { type: 'movie', title: 'The Keeper of Skarrow' },
     /** In the mixed library. */
     movieWithoutArtwork: { type: 'movie', title: 'Lake Weekend' },
     /** In the mixed library. */
@@ -48,6 +50,8 @@ export const DEMO_ITEMS = {
     plainLyricsTrack: { type: 'track', title: 'Greenhouse Pressure' },
     trackWithoutLyrics: { type: 'track', title: 'Doors at Eleven' },
 } as const satisfies Record<string, DemoItemReference>;
+
+export const LOGO_FILE = 'artwork/logos/the-keeper-of-skarrow.png';
 
 export const SECTION_TITLES = {
     movies: 'Movies',

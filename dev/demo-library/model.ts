@@ -27,6 +27,8 @@ interface DemoItemBase {
     /** The item's own poster, cover or portrait; a 16:9 still for an episode. */
     posterFile: string | null;
     backdropFile: string | null;
+    /** The title as artwork on a transparent background. */
+    logoFile: string | null;
 }
 
 export interface DemoCredits {

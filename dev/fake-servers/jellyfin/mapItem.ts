@@ -98,7 +98,7 @@ function mapTypeFields(item: JellyfinItem): object {
 function mapImageFields(item: JellyfinItem): object {
     const backdropTag = getImageTag(item, 'Backdrop');
     return {
-        ImageTags: { Primary: getImageTag(item, 'Primary') },
+        ImageTags: { Primary: getImageTag(item, 'Primary'), Logo: getImageTag(item, 'Logo') },
         BackdropImageTags: backdropTag ? [backdropTag] : [],
     };
 }

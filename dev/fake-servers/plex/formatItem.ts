@@ -11,9 +11,18 @@ export function toEpochSeconds(timeMs: number): number {
     return Math.floor(timeMs / 1000);
 }
 
-function formatImagePath(item: DemoItem, kind: 'thumb' | 'art'): string | undefined {
-    const file = kind === 'thumb' ? item.posterFile : item.backdropFile;
-    return file
+/** `kind` is the path segment that names the image, for example "thumb". */
+export function getImageFile(item: DemoItem, kind: string): string | null {
+    const files: Record<string, string | null> = {
+        thumb: item.posterFile,
+        art: item.backdropFile,
+        clearLogo: item.logoFile,
+    };
+    return files[kind] ?? null;
+}
+
+function formatImagePath(item: DemoItem, kind: 'thumb' | 'art' | 'clearLogo'): string | undefined {
+    return getImageFile(item, kind)
         ? `/library/metadata/${item.id}/${kind}/${toEpochSeconds(item.addedAt)}`
         : undefined;
 }
@@ -124,8 +133,10 @@ export function formatDetail(item: DemoItem, user: UserState, server: ServerStat
     if (item.type === 'track') {
         return { ...row, Media: [formatTrackMedia(item, true)] };
     }
+    const logoPath = formatImagePath(item, 'clearLogo');
     const detail = {
         ...row,
+        Image: logoPath ? [{ alt: item.title, type: 'clearLogo', url: logoPath }] : undefined,
         Genre: omitIfEmpty(item.genres.map(({ id, name }) => ({ id, tag: name }))),
     };
     if (isVideo(item)) {

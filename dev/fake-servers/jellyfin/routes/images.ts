@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { THUMBNAIL_SHEET } from '../../../demo-library/clips';
 import { sendDemoFile } from '../../shared/media';
 import { parseId } from '../formats';
-import { getImageFile } from '../images';
+import { getImageFile, isImageType } from '../images';
 import { authorizeRequest, requireFound, requireVersion } from '../RequestContext';
 import type { ServerState } from '../ServerState';
 
@@ -14,8 +14,7 @@ export function createImagesRouter(state: ServerState): Router {
     router.get('/Items/:itemId/Images/:type{/0}', (request, response) => {
         const { itemId, type } = request.params;
         const [item] = state.users.flatMap(user => state.findItem(parseId(itemId), user) ?? []);
-        const file =
-            item && (type === 'Primary' || type === 'Backdrop') ? getImageFile(item, type) : null;
+        const file = item && isImageType(type) ? getImageFile(item, type) : null;
         sendDemoFile(response, requireFound(file, `${type} image of item ${itemId}`));
     });
 

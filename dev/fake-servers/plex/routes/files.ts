@@ -5,6 +5,7 @@ import { createSrtText } from '../../../demo-library/subtitles';
 import { getSceneFile, sendDemoFile } from '../../shared/media';
 import { readQuery } from '../../shared/requestLog';
 import type { UserState } from '../../shared/UserState';
+import { getImageFile } from '../formatItem';
 import { getPartIdOfStream, listAudioStreams, listSubtitleStreams } from '../formatMedia';
 import {
     type Element,
@@ -32,12 +33,13 @@ export function createFileRoutes(server: ServerState): Router {
     const router = Router();
 
     function findImageFile(url: string, user: UserState): string | null | undefined {
-        const [, id, kind] =
+        const [, id, kind = ''] =
             /^\/(?:library\/metadata|playlists)\/(\d+)\/(\w+)\/\d+$/.exec(url) ?? [];
         if (kind === 'composite') {
             return user.findPlaylist(Number(id))?.entries[0]?.track.album.posterFile;
         }
-        return server.findItem(id)?.[kind === 'art' ? 'backdropFile' : 'posterFile'];
+        const item = server.findItem(id);
+        return item && getImageFile(item, kind);
     }
 
     router.get('/photo/\\:/transcode', (request, response) => {
