@@ -4,7 +4,7 @@ import { HOME_ROW_LIMIT, selectContinueWatching } from '../listRules';
 import type { ServerConnection } from '../ServerConnection';
 import { CONTENT_QUERIES } from './lists';
 import { mapItem } from './mapItem';
-import { LIST_FIELDS, requestItems, requestRows } from './requestItems';
+import { LIST_FIELDS, requestItems, requestRows, SHOW_FIELDS } from './requestItems';
 
 /** More than a row holds, since the server's resume thresholds can differ from the app's. */
 const RESUME_LIMIT = 50;
@@ -51,7 +51,7 @@ function getNewestItems(
             parentId: libraryId,
             sortBy: type === 'show' ? 'DateLastContentAdded,SortName' : 'DateCreated,SortName',
             sortOrder: 'Descending,Ascending',
-            fields: type === 'show' ? `${LIST_FIELDS},DateLastMediaAdded` : LIST_FIELDS,
+            fields: type === 'show' ? `${SHOW_FIELDS},DateLastMediaAdded` : LIST_FIELDS,
             imageTypeLimit: 1,
             limit: HOME_ROW_LIMIT,
         },

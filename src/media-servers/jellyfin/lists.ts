@@ -4,15 +4,25 @@ import type { QueryParameters } from '@/utility/queryString';
 import type { RequestOptions } from '../sendRequest';
 import type { ServerConnection } from '../ServerConnection';
 import { mapItem } from './mapItem';
-import { LIST_FIELDS, requestRows, TRACK_QUERY } from './requestItems';
+import { LIST_FIELDS, requestRows, SHOW_FIELDS, TRACK_QUERY } from './requestItems';
 
 /** The character after `z`. Names in other scripts sort after it. */
 const END_OF_ALPHABET = '{';
 
 export const CONTENT_QUERIES: Record<ListQuery['contentType'], QueryParameters> = {
     movie: { recursive: true, includeItemTypes: 'Movie', collapseBoxSetItems: false },
-    show: { recursive: true, includeItemTypes: 'Series', collapseBoxSetItems: false },
-    mixed: { recursive: true, includeItemTypes: 'Movie,Series', collapseBoxSetItems: false },
+    show: {
+        recursive: true,
+        includeItemTypes: 'Series',
+        collapseBoxSetItems: false,
+        fields: SHOW_FIELDS,
+    },
+    mixed: {
+        recursive: true,
+        includeItemTypes: 'Movie,Series',
+        collapseBoxSetItems: false,
+        fields: SHOW_FIELDS,
+    },
     artist: {},
     album: { recursive: true, includeItemTypes: 'MusicAlbum' },
     track: TRACK_QUERY,

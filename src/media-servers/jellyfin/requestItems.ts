@@ -12,6 +12,9 @@ type ItemOfType<Type extends MediaItem['type']> = Extract<MediaItem, { type: Typ
 
 export const LIST_FIELDS = 'DateCreated,SortName';
 
+/** `ChildCount` is a show's season count. It costs queries, so other lists omit it. */
+export const SHOW_FIELDS = `${LIST_FIELDS},ChildCount`;
+
 /** The parameters of every track list. `MediaSources` spares one request per track. */
 export const TRACK_QUERY = {
     recursive: true,
