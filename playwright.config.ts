@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type LaunchOptions } from '@playwright/test';
 import which from 'which';
 
 const BUILT_PREVIEW_PORT = 4173;
@@ -21,6 +21,13 @@ function findChromium(): string {
     return path;
 }
 
+function getLaunchOptions(...args: string[]): LaunchOptions {
+    return {
+        executablePath: findChromium(),
+        args: ['--enable-blink-features=AudioVideoTracks', ...args],
+    };
+}
+
 export default defineConfig({
     testDir: 'e2e',
     fullyParallel: true,
@@ -33,10 +40,7 @@ export default defineConfig({
         viewport: PHONE,
         locale: 'en-US',
         actionTimeout: 30_000,
-        launchOptions: {
-            executablePath: findChromium(),
-            args: ['--enable-blink-features=AudioVideoTracks'],
-        },
+        launchOptions: getLaunchOptions(),
     },
     projects: [
         { name: 'e2e', testMatch: '*.spec.ts' },
@@ -51,6 +55,14 @@ export default defineConfig({
             name: 'tablet',
             ...SCREENSHOTS,
             use: { colorScheme: 'dark', viewport: { width: 820, height: 1180 } },
+        },
+        {
+            name: 'large-text',
+            ...SCREENSHOTS,
+            use: {
+                colorScheme: 'light',
+                launchOptions: getLaunchOptions('--blink-settings=defaultFontSize=32'),
+            },
         },
     ],
     webServer: previewUrl

@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { DEFAULT_TIMEOUTS } from '@/AppConfig';
 import { createApp } from '@/createApp';
 import { DEV_PORTS } from '../ports';
+import { applyFontScale } from './applyFontScale';
 import { DevShell } from './panel/DevShell';
 import { createBrowserServices } from './services/createBrowserServices';
 
@@ -15,6 +16,7 @@ function getServiceUrl(parameterName: string, defaultPort: number): string {
 
 function createPreviewApp(): ComponentType {
     const plexAccountUrl = getServiceUrl('plexAccountUrl', DEV_PORTS.plexAccount);
+    applyFontScale();
     return createApp(createBrowserServices(), {
         djRelayUrl: getServiceUrl('djRelayUrl', DEV_PORTS.djRelay),
         plexUrls: { accountApi: plexAccountUrl, signInPage: `${plexAccountUrl}/auth` },

@@ -29,9 +29,11 @@ test('movies', async ({ page, capture }) => {
     await press(page, /^Version/);
     await capture('detail-version-picker');
     await press(page, 'Close');
-    await press(page, 'Mark as watched');
-    await waitForButton(page, /^Mark as unwatched/);
-    await capture('detail-movie-watched');
+    await press(page, 'Back');
+
+    await openCard(page, DEMO_ITEMS.movieWithLogo);
+    await waitForButton(page, /^Version/);
+    await capture('detail-logo');
     await press(page, 'Back');
 
     await openCard(page, DEMO_ITEMS.longTitleMovie);
@@ -42,6 +44,12 @@ test('movies', async ({ page, capture }) => {
     await openCard(page, DEMO_ITEMS.movieWithoutArtwork);
     await waitForButton(page, /^Version/);
     await capture('detail-without-artwork');
+    await press(page, 'Back');
+
+    await openCard(page, DEMO_ITEMS.multiVersionMovie);
+    await press(page, 'Mark as watched');
+    await waitForButton(page, /^Mark as unwatched/);
+    await capture('detail-movie-watched');
 });
 
 test('an episode and its show', async ({ page, capture }) => {

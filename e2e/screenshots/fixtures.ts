@@ -12,6 +12,8 @@ const ANIMATION_DURATION_MS = 800;
 interface ScreenshotFixtures {
     /** Writes `screenshots/<project>/<name>.png`. */
     capture(name: string): Promise<void>;
+    /** The A–Z index is hidden at this text size. */
+    isLargeText: boolean;
     /** Turns the window to landscape, as a phone does for the Player. */
     rotateToLandscape(): Promise<void>;
 }
@@ -21,15 +23,21 @@ async function setSafeAreaInsets(page: Page, insets: typeof PHONE_INSETS): Promi
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+export async function waitForImages(page: Page): Promise<void> {
+    await expect(page.getByTestId('pending-image')).toHaveCount(0);
+}
+
 export const test = base.extend<ScreenshotFixtures>({
     async capture({ page }, provide, { project }) {
         await setSafeAreaInsets(page, project.name === 'small' ? SMALL_PHONE_INSETS : PHONE_INSETS);
         await provide(async name => {
-            await expect(page.getByTestId('pending-image')).toHaveCount(0);
+            await waitForImages(page);
             await page.waitForTimeout(ANIMATION_DURATION_MS);
             await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
         });
     },
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern.
+    isLargeText: ({}, provide, { project }) => provide(project.name === 'large-text'),
     async rotateToLandscape({ page, viewport }, provide, { project }) {
         await provide(async () => {
             await page.setViewportSize({

@@ -84,6 +84,6 @@ test('a transcode and its failures', async ({ page, jellyfin, capture, rotateToL
     await press(page, 'Close');
     await expect(page.getByText('Reconnecting…')).toBeVisible();
     await capture('player-reconnecting');
-    await expect(page.getByText("Couldn't play this video")).toBeVisible({ timeout: 60_000 });
+    await expect(page.getByText('Couldn’t play this video')).toBeVisible({ timeout: 60_000 });
     await capture('player-error');
 });

@@ -51,5 +51,7 @@ test('servers and settings', async ({ page, jellyfin, capture }) => {
     await capture('settings-about');
     await press(page, 'Open-source licenses');
     await capture('settings-licenses');
+    await press(page, /^@d11/);
+    await capture('settings-license');
     await attic.close();
 });
