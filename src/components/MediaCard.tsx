@@ -10,6 +10,7 @@ import { ARTWORK_SHAPES, getArtworkPath } from './artworkShape';
 import { OfflineBadge } from './OfflineBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useCardWidth } from './useCardWidth';
 import { useIsLargeText } from './useIsLargeText';
 import { WatchMark } from './WatchMark';
 import { formatWatchState, getWatchState } from './watchState';
@@ -42,7 +43,7 @@ interface MediaCardProps {
 /** A poster, episode still, cover or portrait, by the item's type, over two captions. */
 export const MediaCard = memo(function MediaCard({
     item,
-    width = ARTWORK_SHAPES[item.type].cardWidth,
+    width: gridWidth,
     title = formatItemTitle(item),
     caption = formatItemCaption(item),
     isOffline = false,
@@ -50,6 +51,8 @@ export const MediaCard = memo(function MediaCard({
     onLongPress,
     style,
 }: MediaCardProps): ReactNode {
+    const carouselWidth = useCardWidth(item.type);
+    const width = gridWidth ?? carouselWidth;
     const lineCount = useIsLargeText() ? 2 : 1;
     const { aspectRatio, isRound } = ARTWORK_SHAPES[item.type];
     const align = isRound ? 'center' : undefined;

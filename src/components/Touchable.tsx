@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
+import { t } from '@/localisation';
 import { DURATION_MS } from '@/theme/motion';
 import { useReduceMotion } from './useReduceMotion';
 
@@ -14,6 +15,19 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
     feedback?: 'opacity' | 'dim' | 'scale' | 'highlight' | 'none';
     style?: StyleProp<ViewStyle>;
     children?: ReactNode;
+    /** Opens a menu. Screen readers get it as the action "More". */
+    onLongPress?(): void;
+}
+
+function getLongPressProps(
+    onLongPress: TouchableProps['onLongPress'],
+): Partial<TouchableProps> | undefined {
+    return (
+        onLongPress && {
+            accessibilityActions: [{ name: 'longpress', label: t('common.more') }],
+            onAccessibilityAction: () => onLongPress(),
+        }
+    );
 }
 
 function ScalingPressable({ style, onPressIn, onPressOut, ...props }: TouchableProps): ReactNode {
@@ -45,9 +59,10 @@ export function Touchable({
 }: TouchableProps): ReactNode {
     const { colors } = useTheme();
     const isMotionReduced = useReduceMotion();
+    const longPressProps = getLongPressProps(props.onLongPress);
 
     if (feedback === 'scale' && !isMotionReduced) {
-        return <ScalingPressable role={role} style={style} {...props} />;
+        return <ScalingPressable role={role} style={style} {...longPressProps} {...props} />;
     }
 
     const pressedStyles = {
@@ -62,6 +77,7 @@ export function Touchable({
         <Pressable
             role={role}
             style={({ pressed }) => [style, pressed && pressedStyles[feedback]]}
+            {...longPressProps}
             {...props}
         />
     );

@@ -1,4 +1,5 @@
-import type { Progress } from '@/domain/progress';
+import { isVideoItem, type MediaItem } from '@/domain/items';
+import { hasReachedWatchedThreshold, type Progress } from '@/domain/progress';
 import type { DelayedProgress } from '@/media-servers/MediaServerClient';
 
 /** The latest report of an item, kept until the server has it. */
@@ -22,4 +23,18 @@ export function isSuperseded(pending: PendingProgress, serverProgress: Progress)
     const { positionMs, updatedAt } = serverProgress;
     const isOwnReport = positionMs > 0 && positionMs === pending.deliveredPositionMs;
     return !isOwnReport && updatedAt !== null && updatedAt > pending.updatedAt;
+}
+
+/** Returns `item` with the position of its pending report, or `item` itself if that is newer. */
+export function applyPendingProgress<Item extends MediaItem>(
+    item: Item,
+    entries: PendingProgress[],
+): Item {
+    const entry = entries.find(({ itemId }) => itemId === item.id);
+    if (!entry || !isVideoItem(item) || isSuperseded(entry, item.progress)) {
+        return item;
+    }
+    const { positionMs, durationMs, updatedAt } = entry;
+    const isWatched = item.progress.isWatched || hasReachedWatchedThreshold(entry);
+    return { ...item, progress: { positionMs, durationMs, updatedAt, isWatched } };
 }

@@ -3,6 +3,7 @@ import { createDemoLibrary } from '../../dev/demo-library/createDemoLibrary';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
+import { loadVideo, playVideoTo } from '../fakes/fakeViews';
 import { press, renderApp, renderSignedInApp } from '../support/renderApp';
 import { SERVER_KINDS, startTestJellyfin, type TestServer } from '../support/startTestServer';
 
@@ -47,6 +48,12 @@ describe.each(SERVER_KINDS)('on %s', kind => {
 
         expect(await findButton('Outpost Tharsis, S1 · E3 · Blue Sunset')).toBeOnTheScreen();
     });
+
+    it('captions a show with its season count', async () => {
+        await renderSignedInApp(kind);
+
+        expect(await findButton(/^Outpost Tharsis, 2 seasons/)).toBeOnTheScreen();
+    });
 });
 
 it('keeps the Continue Watching heading, and hides Next Up, without progress', async () => {
@@ -85,6 +92,20 @@ it('shows progress from another device after a pull to refresh', async () => {
     await act(() => screen.getByTestId('home').props.refreshControl.props.onRefresh());
 
     expect(await findButton('Fathom Song, 5 min left')).toBeOnTheScreen();
+});
+
+it('shows a position that the server has not received, in Detail and on the card', async () => {
+    const { server } = await renderSignedInApp('jellyfin');
+    await press('Resume Kindling Season');
+    await loadVideo();
+    server.setFault({ type: 'status', status: 500, path: '/Sessions/Playing' });
+    await playVideoTo(420_000);
+
+    await press('Close player');
+    await findButton('Resume, 3 min left');
+    await press('Back');
+
+    expect(await findButton('Kindling Season, 3 min left')).toBeOnTheScreen();
 });
 
 it('removes an item from Continue Watching when it is marked watched', async () => {
@@ -152,4 +173,5 @@ it('keeps the stored rows under a sign-in prompt when the token is revoked', asy
 
     expect(await findButton('Sign in again')).toBeOnTheScreen();
     expect(await findButton(LAST_ROW)).toBeOnTheScreen();
+    expect(screen.queryByText('Offline')).toBeNull();
 });

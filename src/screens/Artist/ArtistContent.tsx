@@ -28,7 +28,7 @@ import { PlayButtons } from '../shared/music/PlayButtons';
 import { TrackMenu } from '../shared/music/TrackMenu';
 import { TrackRow } from '../shared/music/TrackRow';
 import { usePlayMusic, type FetchTrackPage } from '../shared/music/usePlayMusic';
-import { useActiveClient, useIsOnline } from '../shared/servers/ActiveServerContext';
+import { useActiveClient, useIsOffline } from '../shared/servers/ActiveServerContext';
 
 export const BACKDROP_HEIGHT = 308;
 const TITLE_REVEAL_OFFSET = BACKDROP_HEIGHT - 140;
@@ -59,7 +59,7 @@ export function ArtistContent({
     const { totalCount } = topTracks;
     const navigation = useNavigation();
     const client = useActiveClient();
-    const isOnline = useIsOnline();
+    const isOffline = useIsOffline();
     const openItem = useOpenItem();
     const { playList, playTracks } = usePlayMusic();
     const artistMenu = useSheet();
@@ -143,7 +143,7 @@ export function ArtistContent({
                                 <MediaCard
                                     item={album}
                                     caption={joinParts([album.year])}
-                                    isOffline={!isOnline}
+                                    isOffline={isOffline}
                                     onPress={() => openItem({ type: 'album', id: album.id })}
                                 />
                             )}

@@ -74,8 +74,6 @@ export const EpisodeRow = memo(function EpisodeRow({
                 feedback="highlight"
                 aria-label={[numberText, episode.title, status].filter(Boolean).join(', ')}
                 aria-selected={isActive}
-                accessibilityActions={[{ name: 'longpress', label: t('common.more') }]}
-                onAccessibilityAction={() => onLongPress(episode)}
                 onPress={() => onPress(episode)}
                 onLongPress={() => onLongPress(episode)}
             >

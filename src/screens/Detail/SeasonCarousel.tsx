@@ -9,7 +9,7 @@ import { episodesQuery } from '@/store/api/detail';
 import { useServerQuery } from '@/store/api/useServerQuery';
 import { SPACING } from '@/theme/layout';
 import { useOpenItem } from '../navigation/useOpenItem';
-import { useIsOnline } from '../shared/servers/ActiveServerContext';
+import { useIsOffline } from '../shared/servers/ActiveServerContext';
 import { formatEpisodeNumber, formatSeasonHeading } from './detailText';
 
 const Section = styled.View`
@@ -19,7 +19,7 @@ const Section = styled.View`
 /** The other episodes of `episode`'s season. It is hidden until there are any. */
 export function SeasonCarousel({ episode }: { episode: Episode }): ReactNode {
     const { showId, seasonId } = episode;
-    const isOffline = !useIsOnline();
+    const isOffline = useIsOffline();
     const openItem = useOpenItem();
     const { data = [] } = useServerQuery(
         episodesQuery,

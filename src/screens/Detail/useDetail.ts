@@ -1,10 +1,11 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { ItemDetail, MediaItem } from '@/domain/items';
 import { detailQuery } from '@/store/api/detail';
 import { useServerQuery, type ServerQueryResult } from '@/store/api/useServerQuery';
 import type { OfflineCache } from '@/store/offline-cache/createOfflineCache';
 import { readCachedItems } from '@/store/offline-cache/readCachedItems';
 import { useOfflineData } from '../shared/useOfflineData';
+import { usePendingProgress } from '../shared/video-items/usePendingProgress';
 
 function createPartialDetail(item: MediaItem): ItemDetail {
     return {
@@ -37,5 +38,12 @@ export function useDetail(
     );
     const partialDetail = useOfflineData(readPartialDetail);
 
-    return { data: data ?? partialDetail ?? undefined, errorKind, refetch };
+    const detail = data ?? partialDetail;
+    const applyPendingProgress = usePendingProgress();
+    const latestDetail = useMemo(
+        () => detail && { ...detail, item: applyPendingProgress(detail.item) },
+        [applyPendingProgress, detail],
+    );
+
+    return { data: latestDetail, errorKind, refetch };
 }

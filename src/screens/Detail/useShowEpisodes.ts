@@ -4,6 +4,7 @@ import type { Episode, Season } from '@/domain/items';
 import type { MediaServerErrorKind } from '@/media-servers/MediaServerError';
 import { episodesQuery, episodeToPlayQuery, seasonsQuery } from '@/store/api/detail';
 import { useServerQuery } from '@/store/api/useServerQuery';
+import { usePendingProgress } from '../shared/video-items/usePendingProgress';
 
 export interface ShowEpisodes {
     /** In the server's order. */
@@ -22,6 +23,7 @@ export function useShowEpisodes(showId: string, initialSeasonId: string | null):
     const [selectedSeasonId, selectSeason] = useState(initialSeasonId);
     const seasons = useServerQuery(seasonsQuery, showId);
     const episodeToPlay = useServerQuery(episodeToPlayQuery, showId);
+    const applyPendingProgress = usePendingProgress();
 
     const preferredId = selectedSeasonId ?? episodeToPlay.data?.seasonId;
     const fallbackSeason = episodeToPlay.isLoading ? undefined : seasons.data?.[0];
@@ -34,8 +36,8 @@ export function useShowEpisodes(showId: string, initialSeasonId: string | null):
     return {
         seasons: seasons.data ?? [],
         season,
-        episodes: seasons.data?.length === 0 ? [] : episodes.data,
-        episodeToPlay: episodeToPlay.data,
+        episodes: seasons.data?.length === 0 ? [] : episodes.data?.map(applyPendingProgress),
+        episodeToPlay: episodeToPlay.data && applyPendingProgress(episodeToPlay.data),
         errorKind: seasons.errorKind ?? episodes.errorKind ?? episodeToPlay.errorKind,
         selectSeason,
     };

@@ -1,11 +1,11 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Carousel } from '@/components/Carousel';
 import { MediaCard } from '@/components/MediaCard';
 import { SectionHeader } from '@/components/SectionHeader';
 import { isVideoItem, type MediaItem } from '@/domain/items';
-import { useOpenItem } from '../navigation/useOpenItem';
-import { useIsOnline } from '../shared/servers/ActiveServerContext';
-import { useCardWidth } from './cardLayout';
+import { useIsOffline } from '../shared/servers/ActiveServerContext';
+import { useOpenCard } from '../shared/useOpenCard';
+import { usePendingProgress } from '../shared/video-items/usePendingProgress';
 import { Section } from './Section';
 
 interface CardRowProps {
@@ -17,17 +17,9 @@ interface CardRowProps {
 
 /** A heading over cards of one shape. It is hidden when there are no items. */
 export function CardRow({ title, items, onTitlePress, onOpenMenu }: CardRowProps): ReactNode {
-    const isOffline = !useIsOnline();
-    const width = useCardWidth(items[0]?.type ?? 'movie');
-    const openItem = useOpenItem();
-    const handlePress = useCallback(
-        ({ type, id }: MediaItem) => {
-            if (type !== 'track') {
-                openItem({ type, id });
-            }
-        },
-        [openItem],
-    );
+    const isOffline = useIsOffline();
+    const openCard = useOpenCard();
+    const applyPendingProgress = usePendingProgress();
 
     if (items.length === 0) {
         return null;
@@ -41,10 +33,9 @@ export function CardRow({ title, items, onTitlePress, onOpenMenu }: CardRowProps
                 getKey={item => item.id}
                 renderItem={item => (
                     <MediaCard
-                        item={item}
-                        width={width}
+                        item={applyPendingProgress(item)}
                         isOffline={isOffline}
-                        onPress={handlePress}
+                        onPress={openCard}
                         onLongPress={isVideoItem(item) ? onOpenMenu : undefined}
                     />
                 )}

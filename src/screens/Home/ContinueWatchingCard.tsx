@@ -17,7 +17,7 @@ import { t } from '@/localisation';
 import { formatTimeLeft } from '@/localisation/formatDuration';
 import { formatEpisodeCode, formatItemTitle, joinParts } from '@/localisation/formatItem';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
-import { useWideCardSize } from './cardLayout';
+import { useWideCardSize } from './useWideCardSize';
 
 const PADDING = 14;
 const PLAY_BUTTON_BOTTOM = 27;
@@ -61,6 +61,7 @@ const PlayButton = styled(IconButton)<{ $top: number }>`
 interface ContinueWatchingCardProps {
     item: VideoItem;
     isOffline: boolean;
+    canResume: boolean;
     onPress(item: VideoItem): void;
     onLongPress(item: VideoItem): void;
     onResume(item: VideoItem): void;
@@ -75,6 +76,7 @@ export function getWideArtworkPath(item: VideoItem): ImagePath | null {
 export const ContinueWatchingCard = memo(function ContinueWatchingCard({
     item,
     isOffline,
+    canResume,
     onPress,
     onLongPress,
     onResume,
@@ -110,8 +112,6 @@ export const ContinueWatchingCard = memo(function ContinueWatchingCard({
                 aria-label={[title, caption, isOffline && t('common.offline')]
                     .filter(Boolean)
                     .join(', ')}
-                accessibilityActions={[{ name: 'longpress', label: t('common.more') }]}
-                onAccessibilityAction={() => onLongPress(item)}
                 onPress={() => onPress(item)}
                 onLongPress={() => onLongPress(item)}
             >
@@ -138,7 +138,7 @@ export const ContinueWatchingCard = memo(function ContinueWatchingCard({
                 iconSize={18}
                 color="artworkShade"
                 isFilled
-                isDisabled={isOffline}
+                isDisabled={!canResume}
                 onPress={() => onResume(item)}
             />
         </View>

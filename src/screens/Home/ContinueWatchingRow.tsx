@@ -9,9 +9,9 @@ import type { VideoItem } from '@/domain/items';
 import { t } from '@/localisation';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { useOpenItem } from '../navigation/useOpenItem';
-import { useIsOnline } from '../shared/servers/ActiveServerContext';
+import { useIsOffline, useIsOnline } from '../shared/servers/ActiveServerContext';
 import { usePlayVideo } from '../shared/video-items/usePlayVideo';
-import { useWideCardSize } from './cardLayout';
+import { useWideCardSize } from './useWideCardSize';
 import { ContinueWatchingCard } from './ContinueWatchingCard';
 import { Section } from './Section';
 
@@ -36,7 +36,8 @@ interface ContinueWatchingRowProps {
 }
 
 export function ContinueWatchingRow({ items, onOpenMenu }: ContinueWatchingRowProps): ReactNode {
-    const isOffline = !useIsOnline();
+    const isOffline = useIsOffline();
+    const isOnline = useIsOnline();
     const { width } = useWideCardSize();
     const openItem = useOpenItem();
     const playVideo = usePlayVideo();
@@ -66,6 +67,7 @@ export function ContinueWatchingRow({ items, onOpenMenu }: ContinueWatchingRowPr
                         <ContinueWatchingCard
                             item={item}
                             isOffline={isOffline}
+                            canResume={isOnline}
                             onPress={openItem}
                             onLongPress={onOpenMenu}
                             onResume={resumeItem}

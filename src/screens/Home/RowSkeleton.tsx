@@ -5,10 +5,11 @@ import { CAROUSEL_GAP } from '@/components/Carousel';
 import { MediaCardSkeleton } from '@/components/MediaCardSkeleton';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { useCardWidth } from '@/components/useCardWidth';
 import type { MediaItem } from '@/domain/items';
 import { RADIUS, SCREEN_MARGIN } from '@/theme/layout';
-import { useCardWidth, useWideCardSize } from './cardLayout';
 import { Section } from './Section';
+import { useWideCardSize } from './useWideCardSize';
 
 // The margins make it as high as a SectionHeader.
 const Heading = styled(Skeleton)`

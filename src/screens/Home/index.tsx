@@ -8,6 +8,7 @@ import { LargeTitleBar } from '@/components/LargeTitleBar';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { t } from '@/localisation';
+import { selectContinueWatching } from '@/media-servers/listRules';
 import { continueWatchingQuery, nextUpQuery } from '@/store/api/home';
 import { librariesQuery } from '@/store/api/library';
 import { refetchServerQueries } from '@/store/api/refetchServerQueries';
@@ -18,6 +19,7 @@ import { QueryErrorBanner } from '../shared/servers/QueryErrorBanner';
 import { QueryErrorState } from '../shared/servers/QueryErrorState';
 import { ServerStatusBanner } from '../shared/servers/ServerStatusBanner';
 import { useItemMenu } from '../shared/video-items/useItemMenu';
+import { usePendingProgress } from '../shared/video-items/usePendingProgress';
 import { VideoItemMenu } from '../shared/video-items/VideoItemMenu';
 import { CardRow } from './CardRow';
 import { getWideArtworkPath } from './ContinueWatchingCard';
@@ -36,13 +38,17 @@ export function HomeScreen(): ReactNode {
     const libraries = useServerQuery(librariesQuery, undefined);
     const continueWatching = useServerQuery(continueWatchingQuery, undefined);
     const nextUp = useServerQuery(nextUpQuery, undefined);
+    const applyPendingProgress = usePendingProgress();
     const menu = useItemMenu();
     const [isRefreshing, setIsRefreshing] = useState(false);
     const scrollViewRef = useRef<ScrollView>(null);
     useScrollToTop(scrollViewRef);
 
     const errorKind = libraries.errorKind ?? continueWatching.errorKind ?? nextUp.errorKind;
-    const latestItem = continueWatching.data?.[0];
+    const itemsInProgress = selectContinueWatching(
+        (continueWatching.data ?? []).map(applyPendingProgress),
+    );
+    const latestItem = itemsInProgress[0];
     const hasBanner = !isOnline || errorKind !== null;
     // A banner's accent text has too little contrast on a glow.
     const glowPath = latestItem && !hasBanner ? getWideArtworkPath(latestItem) : null;
@@ -85,7 +91,7 @@ export function HomeScreen(): ReactNode {
                 />
                 {continueWatching.isLoading && <RowSkeleton type="wide" />}
                 {continueWatching.data && (
-                    <ContinueWatchingRow items={continueWatching.data} onOpenMenu={menu.open} />
+                    <ContinueWatchingRow items={itemsInProgress} onOpenMenu={menu.open} />
                 )}
                 {nextUp.isLoading && <RowSkeleton type="episode" />}
                 <CardRow

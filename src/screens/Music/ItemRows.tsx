@@ -6,7 +6,7 @@ import type { MediaItem } from '@/domain/items';
 import { SPACING } from '@/theme/layout';
 import { IndexedList, type IndexedListProps } from '../shared/paging/IndexedList';
 import { needsIndex } from '../shared/paging/ItemList';
-import { useIsOnline } from '../shared/servers/ActiveServerContext';
+import { useIsOffline } from '../shared/servers/ActiveServerContext';
 import { useOpenCard } from '../shared/useOpenCard';
 
 export const THUMBNAIL_SIZES = { artist: 56, playlist: 64 };
@@ -17,7 +17,7 @@ interface ItemRowsProps extends Pick<IndexedListProps, 'list' | 'header' | 'empt
 
 export function ItemRows({ itemType, ...listProps }: ItemRowsProps): ReactNode {
     const openCard = useOpenCard();
-    const isOffline = !useIsOnline();
+    const isOffline = useIsOffline();
     const hasIndex = needsIndex(listProps.list, useIsLargeText());
     const thumbnailSize = THUMBNAIL_SIZES[itemType];
 

@@ -10,7 +10,7 @@ import {
     useGridLayout,
     type GridItemType,
 } from '../shared/library/gridLayout';
-import { useIsOnline } from '../shared/servers/ActiveServerContext';
+import { useIsOffline } from '../shared/servers/ActiveServerContext';
 
 const Grid = styled.View`
     padding: 0 ${SCREEN_MARGIN}px;
@@ -28,7 +28,7 @@ interface CardResultsProps {
 }
 
 export function CardResults({ itemType, items, isGrid, onPress }: CardResultsProps): ReactNode {
-    const isOffline = !useIsOnline();
+    const isOffline = useIsOffline();
     const { cardWidth } = useGridLayout(itemType, SCREEN_MARGIN);
 
     function renderCard(item: MediaItem): ReactElement {

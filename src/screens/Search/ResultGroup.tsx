@@ -7,7 +7,7 @@ import type { MediaItem, SearchGroup } from '@/domain/items';
 import { t } from '@/localisation';
 import { formatItemCaption, joinParts } from '@/localisation/formatItem';
 import { SPACING } from '@/theme/layout';
-import { useIsOnline } from '../shared/servers/ActiveServerContext';
+import { useIsOffline } from '../shared/servers/ActiveServerContext';
 import { useOpenCard } from '../shared/useOpenCard';
 import { CardResults } from './CardResults';
 import { TrackResults } from './TrackResults';
@@ -48,7 +48,7 @@ export function ResultGroup({
     onOpenResult,
 }: ResultGroupProps): ReactNode {
     const openCard = useOpenCard();
-    const isOffline = !useIsOnline();
+    const isOffline = useIsOffline();
     const title = t(`search.groups.${group}`);
     const rowCount = isExpanded ? items.length : PREVIEW_ROW_COUNT;
 

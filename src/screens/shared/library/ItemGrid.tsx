@@ -8,7 +8,7 @@ import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { INDEX_WIDTH } from '../paging/AlphabetIndex';
 import { IndexedList, type IndexedListProps } from '../paging/IndexedList';
 import { needsIndex } from '../paging/ItemList';
-import { useIsOnline } from '../servers/ActiveServerContext';
+import { useIsOffline } from '../servers/ActiveServerContext';
 import { useOpenCard } from '../useOpenCard';
 import { useItemMenu } from '../video-items/useItemMenu';
 import { VideoItemMenu } from '../video-items/VideoItemMenu';
@@ -26,7 +26,7 @@ export function ItemGrid({ itemType, ...listProps }: ItemGridProps): ReactNode {
     const openCard = useOpenCard();
     const menu = useItemMenu();
     const openMenu = menu.open;
-    const isOffline = !useIsOnline();
+    const isOffline = useIsOffline();
     const isLargeText = useIsLargeText();
     const rightMargin = needsIndex(listProps.list, isLargeText)
         ? INDEX_WIDTH + SPACING.xxs

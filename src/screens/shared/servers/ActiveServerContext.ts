@@ -19,3 +19,8 @@ export function useActiveClient(): MediaServerClient {
 export function useIsOnline(): boolean {
     return useActiveServer().status === 'online';
 }
+
+/** True only while the server is unreachable, which is when items carry the Offline badge. */
+export function useIsOffline(): boolean {
+    return useActiveServer().status === 'offline';
+}
