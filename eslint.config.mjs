@@ -101,6 +101,11 @@ const PHONE_RUNTIME_RULES = {
                 'Android then ignores the bundled font; select the font file in typography.ts.',
         },
         {
+            selector:
+                'JSXText[value=/[A-Za-z]/], JSXAttribute[name.name=/^(aria-label|accessibilityHint|label|title|subtitle|message|placeholder)$/] > Literal[value=/[A-Za-z]/]',
+            message: 'Text that users see belongs in the catalog; read it with t().',
+        },
+        {
             selector: "Property[key.name='maxRedirects']",
             message: 'Phones always follow redirects; check finalUrl.',
         },

@@ -1,4 +1,9 @@
-import { formatClockTime, formatRuntime, formatTimeLeft } from './formatDuration';
+import {
+    formatClockTime,
+    formatElapsedTime,
+    formatRuntime,
+    formatTimeLeft,
+} from './formatDuration';
 
 const MINUTE_MS = 60_000;
 
@@ -32,5 +37,17 @@ describe('formatClockTime', () => {
         [-500, '0:00'],
     ])('formats %d ms as "%s"', (timeMs, expected) => {
         expect(formatClockTime(timeMs)).toBe(expected);
+    });
+});
+
+describe('formatElapsedTime', () => {
+    it.each([
+        [-5_000, 'just now'],
+        [59_000, 'just now'],
+        [60_000, '1 minute ago'],
+        [7_500_000, '2 hours ago'],
+        [260_000_000, '3 days ago'],
+    ])('formats %d ms as "%s"', (elapsedMs, expectedText) => {
+        expect(formatElapsedTime(elapsedMs)).toBe(expectedText);
     });
 });

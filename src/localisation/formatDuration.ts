@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { PlaybackPosition } from '@/domain/progress';
 import { formatNumber } from './formatNumber';
 import { t } from './index';
@@ -21,6 +22,21 @@ export function formatRuntime(durationMs: number): string {
 
 export function formatTimeLeft({ positionMs, durationMs }: PlaybackPosition): string {
     return t('common.duration.left', { duration: formatRuntime(durationMs - positionMs) });
+}
+
+/** For example "3 days ago". A negative `elapsedMs`, after a clock change, is "just now". */
+export function formatElapsedTime(elapsedMs: number): string {
+    const units = [
+        ['days', millisecondsInDay],
+        ['hours', millisecondsInHour],
+        ['minutes', millisecondsInMinute],
+    ] as const;
+    for (const [unit, unitMs] of units) {
+        if (elapsedMs >= unitMs) {
+            return t(`common.elapsedTime.${unit}`, { count: Math.floor(elapsedMs / unitMs) });
+        }
+    }
+    return t('common.elapsedTime.now');
 }
 
 /** For example "5:14" or "1:08:24". */

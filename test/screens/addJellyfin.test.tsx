@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { selectServers } from '@/store/servers';
 import type { FakeJellyfinOptions } from '../../dev/fake-servers/jellyfin/startFakeJellyfinServer';
 import { TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
+import { setUpAndroidBack } from '../steps/androidBack';
 import { fillJellyfinForm, readQuickConnectCode } from '../steps/jellyfinSignIn';
 import { press, renderApp } from '../support/renderApp';
 import { startTestJellyfin } from '../support/startTestServer';
@@ -129,6 +130,17 @@ describe('with Quick Connect', () => {
         await press('Use Quick Connect');
 
         await press('Use a password instead');
+
+        expect(await screen.findByLabelText('Username')).toHaveDisplayValue(LOGIN.username);
+    });
+
+    it('returns to the filled form on Android Back', async () => {
+        const pressAndroidBack = setUpAndroidBack();
+        await openFilledForm();
+        await press('Use Quick Connect');
+        await readQuickConnectCode();
+
+        pressAndroidBack();
 
         expect(await screen.findByLabelText('Username')).toHaveDisplayValue(LOGIN.username);
     });

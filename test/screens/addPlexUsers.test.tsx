@@ -4,6 +4,7 @@ import { readCredentials } from '@/media-servers/credentials';
 import { selectActiveServer, selectServers } from '@/store/servers';
 import type { FakePlex } from '../../dev/fake-servers/plex/startFakePlex';
 import { PLEX_HOME_LOGINS, TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
+import { setUpAndroidBack } from '../steps/androidBack';
 import { approveInBrowser, findBrowserProps, openAddPlex } from '../steps/plexSignIn';
 import { press, renderApp, type RenderedApp } from '../support/renderApp';
 import { startTestPlex } from '../support/startTestServer';
@@ -45,6 +46,29 @@ describe('Plex Home', () => {
         await press(managed.username);
 
         expect(await finishSignIn(app)).toEqual([plex.createSignInResult(managed).credentials]);
+    });
+
+    it('returns from the PIN to the users on Android Back', async () => {
+        const pressAndroidBack = setUpAndroidBack();
+        await openAddPlex(plex);
+        await approveInBrowser(plex, administrator);
+        await press('Robin, PIN required');
+        await screen.findByLabelText('PIN');
+
+        pressAndroidBack();
+
+        expect(await screen.findByText('Who’s watching?')).toBeOnTheScreen();
+    });
+
+    it('returns from the users to Onboarding on Android Back', async () => {
+        const pressAndroidBack = setUpAndroidBack();
+        await openAddPlex(plex);
+        await approveInBrowser(plex, administrator);
+        await screen.findByText('Who’s watching?');
+
+        pressAndroidBack();
+
+        expect(await screen.findByRole('button', { name: /^Add Plex/ })).toBeOnTheScreen();
     });
 
     it('asks again after a wrong PIN', async () => {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { createLargeLibrary } from '../../dev/demo-library/createLargeLibrary';
 import { DEMO_ITEMS, PLAYLIST_TITLES } from '../../dev/demo-library/demoItems';
 import { LYRIC_INTERVAL_MS, LYRIC_TEXTS } from '../../dev/demo-library/lyrics';
+import { setUpAndroidBack } from '../steps/androidBack';
 import {
     emitAudioEvent,
     findNowPlaying,
@@ -87,10 +87,10 @@ it('says why the music paused when the server is unreachable', async () => {
 });
 
 it('closes on Android Back, and leaves the mini-player', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressAndroidBack = setUpAndroidBack();
     await playAlbum();
 
-    act(() => void addListener.mock.calls.at(-1)![1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+    pressAndroidBack();
 
     expect(
         await screen.findByRole('button', { name: 'Now Playing: Doors at Eleven' }),

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { findVideoProps, loadVideo, playVideoTo } from '../fakes/fakeViews';
 import { press, renderApp, renderSignedInApp, type RenderOptions } from '../support/renderApp';
 import { startTestPlex } from '../support/startTestServer';
+import { setUpAndroidBack } from '../steps/androidBack';
 import { playItem, selectPlayerOption, waitForNewVideo } from '../steps/video';
 
 const CREDITS_START_MS = 560_000;
@@ -38,13 +38,12 @@ describe('controls', () => {
     });
 
     it('include Android Back, which returns to Detail', async () => {
-        const addListener = jest.spyOn(BackHandler, 'addEventListener');
+        const pressAndroidBack = setUpAndroidBack();
         await renderSignedInApp('jellyfin');
         await press(`Resume ${DEMO_ITEMS.inProgressMovie.title}`);
         await loadVideo();
-        const [, handleBack] = addListener.mock.lastCall!;
 
-        act(() => void handleBack({ type: 'hardwareBackPress', timeStamp: 0 }));
+        pressAndroidBack();
 
         expect(await screen.findByRole('button', { name: 'Mark as watched' })).toBeOnTheScreen();
     });
@@ -80,7 +79,7 @@ describe('subtitles', () => {
         const { server } = await startPlayback(DEMO_ITEMS.directPlayMovie);
         server.setFault({ type: 'status', status: 500, path: '/Subtitles/', count: 1 });
         await selectPlayerOption('Subtitles', /^English/);
-        await screen.findByText("Couldn't load these subtitles");
+        await screen.findByText('Couldn’t load these subtitles');
 
         await press('Retry');
 

@@ -26,6 +26,12 @@ export const common = {
         hoursAndMinutes: '%{hours} h %{minutes} min',
         left: '%{duration} left',
     },
+    elapsedTime: {
+        now: 'just now',
+        minutes: { one: '%{count} minute ago', other: '%{count} minutes ago' },
+        hours: { one: '%{count} hour ago', other: '%{count} hours ago' },
+        days: { one: '%{count} day ago', other: '%{count} days ago' },
+    },
     units: {
         kbps: '%{value} kbps',
         mbps: '%{value} Mbps',

@@ -1,7 +1,7 @@
 /** One sentence for each kind of `MediaServerError`. */
 export const errors = {
     unreachable: 'Check that the server is on and that this phone is connected.',
-    cancelled: 'That was cancelled.',
+    cancelled: 'That was canceled.',
     unauthorized: 'Sign in to this server again.',
     forbidden: 'Your account on this server isn’t allowed to do that.',
     notFound: 'This is no longer on the server.',

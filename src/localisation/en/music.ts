@@ -60,7 +60,7 @@ export const music = {
         artistTitle: 'No music by this artist',
         rescanMessage: 'Their files may have been moved. Scan the library on your server.',
         playlistTitle: 'This playlist is empty',
-        playlistMessage: 'Open the menu of a track or an album and choose Add to playlist.',
+        playlistMessage: 'Open the menu of a track or an album and choose “Add to playlist”.',
         smartPlaylistMessage: 'No track matches its rules yet.',
         favoritesTitle: 'No favorites yet',
         favoritesMessage: 'Tap the heart in Now Playing, or open a track’s menu.',

@@ -11,7 +11,7 @@ export const privacy = {
     },
     plex: {
         title: 'If you use Plex',
-        text: 'Signing in, checking a PIN and finding your server’s address contact Plex. When there is no direct connection, your media passes through Plex’s relay.',
+        text: 'Signing in, checking a PIN and finding your server’s address contact Plex. When there is no direct connection, your media passes through the Plex relay.',
     },
     djHeading: 'AI DJ',
 };

@@ -14,7 +14,7 @@ export const servers = {
         testing: 'Testing…',
     },
     connectionType: { local: 'Local', remote: 'Remote', plexRelay: 'Plex relay' },
-    lastSeen: 'seen %{duration} ago',
+    lastSeen: 'seen %{elapsedTime}',
     offlineMessage: '%{name} can’t be reached.',
     unreachableTitle: 'Can’t reach %{name}',
     signedOutTitle: 'Signed out of %{name}',

@@ -22,7 +22,7 @@ export const settings = {
         saved: 'Addresses saved',
         saveUnverified: 'Save anyway',
         discardTitle: 'Discard changes?',
-        discardMessage: 'The addresses that you typed have not been saved.',
+        discardMessage: 'The addresses that you typed haven’t been saved.',
         discard: 'Discard',
     },
     playback: 'Playback',

@@ -79,7 +79,7 @@ it('lists the source and output formats of a transcode', () => {
 it.each<[Partial<PlaybackConditions>, string]>([
     [{ connectionType: 'remote' }, 'This file is 20 Mbps. Your remote cap is 8 Mbps.'],
     [{ quality: 4_000 }, 'This file is 20 Mbps. The quality is set to 4 Mbps.'],
-    [{ connectionType: 'plexRelay' }, 'This file is 20 Mbps. Plex Relay carries 1.5 Mbps.'],
+    [{ connectionType: 'plexRelay' }, 'This file is 20 Mbps. The Plex relay carries 1.5 Mbps.'],
     [{}, 'The server converts the video as it plays.'],
 ])('names the origin of the limit for %j', (conditions, expected) => {
     expect(describeDecision(ABOVE_LIMIT, conditions).explanation).toBe(expected);

@@ -1,4 +1,3 @@
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
@@ -10,6 +9,7 @@ import { StatusDot } from '@/components/StatusDot';
 import { Text } from '@/components/Text';
 import type { ConnectionType, Server, ServerStatus } from '@/domain/server';
 import { t } from '@/localisation';
+import { formatElapsedTime } from '@/localisation/formatDuration';
 import { joinParts } from '@/localisation/formatItem';
 import { selectConnectionType } from '@/store/connections';
 import { useAppSelector } from '@/store/hooks';
@@ -42,8 +42,8 @@ function formatStatus(
         return joinParts([label, t(`servers.connectionType.${connectionType}`)]);
     }
     if (status === 'offline' && server.lastReachableAt !== null) {
-        const duration = formatDistanceToNowStrict(server.lastReachableAt);
-        return joinParts([label, t('servers.lastSeen', { duration })]);
+        const elapsedTime = formatElapsedTime(Date.now() - server.lastReachableAt);
+        return joinParts([label, t('servers.lastSeen', { elapsedTime })]);
     }
     return label;
 }
