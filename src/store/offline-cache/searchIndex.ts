@@ -8,6 +8,8 @@ const GROUP_CANDIDATE_COUNT = Math.floor(MAX_CANDIDATE_COUNT / SEARCH_GROUPS.len
 const GROUP_RESULT_COUNT = 20;
 /** The share of the query's characters that may be wrong: one typo from four characters on. */
 const TYPO_THRESHOLD = 0.3;
+/** fuse.js makes one more pass over every item for each 32 characters of a query. */
+const MAX_PATTERN_LENGTH = 32;
 const INDEXING_BATCH_SIZE = 1_000;
 const WORD_SEPARATORS = /[\s,.:;!?"()[\]/-]+/g;
 /** Thai, Japanese and Chinese have no spaces, so each of their characters counts as a word. */
@@ -108,18 +110,23 @@ function selectCandidates(
     return candidateIndexes.flatMap(entryIndex => entries[entryIndex] ?? []);
 }
 
+function findNearMatches(candidates: IndexEntry[], query: string): IndexEntry[] {
+    const fuse = new Fuse(candidates, {
+        keys: ['text'],
+        threshold: TYPO_THRESHOLD,
+        ignoreLocation: true,
+    });
+    return fuse.search(query.slice(0, MAX_PATTERN_LENGTH)).map(result => result.item);
+}
+
 /** Returns the best matches first, at most 20 per group. Near matches appear only without exact ones. */
 export function findIndexedItems(index: SearchIndex, text: string): Map<SearchGroup, MediaItem[]> {
     const query = normalizeText(text);
     const trigrams = getTrigrams(query);
     const candidates = index.flatMap(groupIndex => selectCandidates(groupIndex, trigrams));
     const exactMatches = candidates.filter(candidate => candidate.text.includes(query));
-    const fuse = new Fuse(exactMatches.length > 0 ? exactMatches : candidates, {
-        keys: ['text'],
-        threshold: TYPO_THRESHOLD,
-        ignoreLocation: true,
-    });
-    const items = fuse.search(query).map(result => result.item.item);
+    const matches = exactMatches.length > 0 ? exactMatches : findNearMatches(candidates, query);
+    const items = matches.map(entry => entry.item);
     return new Map(
         SEARCH_GROUPS.map(group => [
             group,
