@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import type { ImagePath } from '@/domain/items';
+import { GLOW_OPACITY } from '@/theme/colors';
 import { DURATION_MS } from '@/theme/motion';
 import { Gradient } from './Gradient';
 import { ServerImage } from './ServerImage';
@@ -8,11 +9,10 @@ import { ServerImage } from './ServerImage';
 const BLUR_RADIUS = 56;
 /** The blur removes all detail, so a small image is enough. */
 const REQUESTED_WIDTH = 100;
-// Secondary text lies below the top fifth, where the fade leaves little enough of the glow.
 const FADE_STOPS = [
     [0, 0],
-    [0.2, 0.1],
-    [0.55, 0.45],
+    [0.35, 0],
+    [0.65, 0.4],
     [1, 1],
 ] as const;
 
@@ -26,29 +26,23 @@ const Container = styled.View<{ $height: number }>`
     pointer-events: none;
 `;
 
-const Layers = styled.View<{ $opacity: number }>`
+const Layers = styled.View`
     position: absolute;
     top: -25%;
     bottom: 1px;
     left: -25%;
     right: -25%;
     overflow: hidden;
-    opacity: ${({ $opacity }) => $opacity};
+    opacity: ${GLOW_OPACITY};
 `;
 
 interface BlurredArtworkProps {
     path: ImagePath | null;
     height?: number;
-    /** For screens with text over the whole glow. */
-    isDimmed?: boolean;
 }
 
 /** A glow in the artwork's colors at the top of a screen. A new path cross-fades over the last. */
-export function BlurredArtwork({
-    path,
-    height = 520,
-    isDimmed = false,
-}: BlurredArtworkProps): ReactNode {
+export function BlurredArtwork({ path, height = 520 }: BlurredArtworkProps): ReactNode {
     const { colors } = useTheme();
     const [paths, setPaths] = useState<(ImagePath | null)[]>([path]);
 
@@ -61,7 +55,7 @@ export function BlurredArtwork({
 
     return (
         <Container $height={height}>
-            <Layers $opacity={isDimmed ? 0.25 : 0.4} needsOffscreenAlphaCompositing>
+            <Layers needsOffscreenAlphaCompositing>
                 {paths
                     .filter(layerPath => layerPath !== null)
                     .map(layerPath => (

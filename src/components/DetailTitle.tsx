@@ -4,6 +4,7 @@ import type { ImagePath } from '@/domain/items';
 import type { ImageSize } from '@/platform/components';
 import { ServerImage } from './ServerImage';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const MAX_DISPLAY_LENGTH = 28;
 const MAX_LOGO_WIDTH = 240;
@@ -28,10 +29,11 @@ function fitLogo({ width, height }: ImageSize): ImageSize {
 export function DetailTitle({ title, logoPath }: DetailTitleProps): ReactNode {
     const [logoSize, setLogoSize] = useState({ width: MAX_LOGO_WIDTH, height: MAX_LOGO_HEIGHT });
     const variant = title.length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
+    const lineCount = useIsLargeText() ? undefined : 3;
 
     if (logoPath === null) {
         return (
-            <Text role="heading" variant={variant} numberOfLines={3}>
+            <Text role="heading" variant={variant} numberOfLines={lineCount}>
                 {title}
             </Text>
         );

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { SPACING } from '@/theme/layout';
+import { TEXT_STYLES } from '@/theme/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useFontScale } from './useFontScale';
 
 const Row = styled.View`
     flex-direction: row;
@@ -13,8 +15,10 @@ const Row = styled.View`
     padding: 0 ${SPACING.xxs}px;
 `;
 
-const IconCell = styled.View`
-    padding-top: 2px;
+// As high as the message's first line, on which it centers the icon.
+const IconCell = styled.View<{ $fontScale: number }>`
+    height: ${({ $fontScale }) => TEXT_STYLES.label.lineHeight * $fontScale}px;
+    justify-content: center;
 `;
 
 const Lines = styled.View`
@@ -29,11 +33,12 @@ interface InlineErrorProps {
 }
 
 export function InlineError({ message, hint, style }: InlineErrorProps): ReactNode {
+    const fontScale = useFontScale();
     useAnnouncement(message);
 
     return (
         <Row accessible role="alert" aria-live="polite" style={style}>
-            <IconCell>
+            <IconCell $fontScale={fontScale}>
                 <Icon icon={CircleAlert} size={16} color="danger" />
             </IconCell>
             <Lines>

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { MAX_CONTENT_WIDTH } from '@/theme/layout';
 import { useScreenScrollProps, type ScreenScrollOptions } from './useScreenScrollProps';
 
 // createAnimatedComponent drops the item type parameter, which the assertion restores.
@@ -11,6 +12,8 @@ interface ScreenListProps<Item>
     extends
         ScreenScrollOptions,
         Omit<FlashListProps<Item>, 'onScroll' | 'onRefresh' | 'refreshing'> {
+    /** Centers the rows on a tablet. */
+    isBounded?: boolean;
     ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -18,6 +21,7 @@ export function ScreenList<Item>({
     isUnderHeader,
     isRefreshing,
     onRefresh,
+    isBounded = false,
     contentContainerStyle,
     ...props
 }: ScreenListProps<Item>): ReactNode {
@@ -26,12 +30,17 @@ export function ScreenList<Item>({
         isRefreshing,
         onRefresh,
     });
+    const sideMargin = Math.max((useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2, 0);
 
     return (
         <AnimatedFlashList
             {...scrollProps}
             {...props}
-            contentContainerStyle={StyleSheet.flatten([contentPadding, contentContainerStyle])}
+            contentContainerStyle={StyleSheet.flatten([
+                contentPadding,
+                isBounded && { paddingHorizontal: sideMargin },
+                contentContainerStyle,
+            ])}
         />
     );
 }

@@ -4,6 +4,7 @@ import styled, { type DefaultTheme } from 'styled-components/native';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 function getSelectedBackground({ scheme, colors }: DefaultTheme): string {
     return scheme === 'dark' ? colors.progressTrack : colors.surfaceElevated;
@@ -11,13 +12,16 @@ function getSelectedBackground({ scheme, colors }: DefaultTheme): string {
 
 const Track = styled.View`
     flex-direction: row;
+    flex-wrap: wrap;
     padding: ${SPACING.xxs}px;
     border-radius: ${RADIUS.lg}px;
     background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-const Segment = styled(Touchable)<{ $isSelected: boolean }>`
-    flex: 1;
+// Equal widths would break words at large text sizes, so segments then fit their labels and wrap.
+const Segment = styled(Touchable)<{ $isSelected: boolean; $isLargeText: boolean }>`
+    flex-grow: 1;
+    flex-basis: ${({ $isLargeText }) => ($isLargeText ? 'auto' : '0px')};
     min-height: 36px;
     padding: ${SPACING.xxs}px;
     border-radius: 9px;
@@ -43,6 +47,8 @@ export function SegmentedControl<Value>({
     isDisabled,
     style,
 }: SegmentedControlProps<Value>): ReactNode {
+    const isLargeText = useIsLargeText();
+
     return (
         <Track role="radiogroup" aria-label={label} style={style}>
             {options.map(option => {
@@ -51,6 +57,7 @@ export function SegmentedControl<Value>({
                     <Segment
                         key={option.label}
                         $isSelected={isSelected}
+                        $isLargeText={isLargeText}
                         role="radio"
                         aria-checked={isSelected}
                         disabled={isDisabled}

@@ -2,12 +2,19 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { SPACING } from '@/theme/layout';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { useIsLargeText } from './useIsLargeText';
 
 // Reserved in every row, so that trailing badges line up.
 const CheckCell = styled.View`
     width: 20px;
+`;
+
+const StackedTrailing = styled.View`
+    align-self: flex-start;
+    margin-top: ${SPACING.xxs}px;
 `;
 
 interface SheetOptionRowProps {
@@ -27,6 +34,8 @@ export function SheetOptionRow({
     isSelected,
     ...props
 }: SheetOptionRowProps): ReactNode {
+    const isStacked = useIsLargeText();
+
     return (
         <ListRow
             role="radio"
@@ -35,11 +44,13 @@ export function SheetOptionRow({
             leading={icon && <Icon icon={icon} color={isSelected ? 'accent' : 'textSecondary'} />}
             trailing={
                 <>
-                    {trailing}
+                    {!isStacked && trailing}
                     <CheckCell>{isSelected && <Icon icon={Check} color="accent" />}</CheckCell>
                 </>
             }
             {...props}
-        />
+        >
+            {isStacked && trailing && <StackedTrailing>{trailing}</StackedTrailing>}
+        </ListRow>
     );
 }

@@ -18,13 +18,13 @@ const Bar = styled.View`
 const Tabs = styled.View`
     width: 100%;
     max-width: ${MAX_CONTENT_WIDTH}px;
-    height: ${TAB_BAR_HEIGHT}px;
     padding: 0 ${SPACING.xxs}px;
     flex-direction: row;
 `;
 
 const Tab = styled(Touchable)`
     flex: 1;
+    height: ${TAB_BAR_HEIGHT}px;
     align-items: center;
     justify-content: center;
     gap: 2px;

@@ -1,6 +1,8 @@
-import { useReducedMotion } from 'react-native-reanimated';
+import { createContext, useContext } from 'react';
 
-/** The system's Reduce Motion setting at launch, which Reanimated's own animations also follow. */
+export const ReduceMotionContext = createContext(false);
+
+/** The system's Reduce Motion setting, which Reanimated's own animations also follow. */
 export function useReduceMotion(): boolean {
-    return useReducedMotion();
+    return useContext(ReduceMotionContext);
 }

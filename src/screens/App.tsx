@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { ReduceMotionProvider } from '@/components/ReduceMotionProvider';
 import { PlatformContext } from '@/platform/PlatformContext';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import type { AppServices } from '@/store/startAppServices';
@@ -47,19 +48,21 @@ export function App({ platform, startServices }: AppProps): ReactNode {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <PlatformContext value={platform}>
                     <platform.AudioHost />
-                    {launch.status === 'ready' ? (
-                        <AppServicesContext value={launch.services}>
-                            <Provider store={launch.services.store}>
-                                <LoadedApp />
-                            </Provider>
-                        </AppServicesContext>
-                    ) : (
-                        <AppTheme appearance="system">
-                            {launch.status === 'failed' && (
-                                <StorageFailureScreen onRetry={retryLaunch} />
-                            )}
-                        </AppTheme>
-                    )}
+                    <ReduceMotionProvider>
+                        {launch.status === 'ready' ? (
+                            <AppServicesContext value={launch.services}>
+                                <Provider store={launch.services.store}>
+                                    <LoadedApp />
+                                </Provider>
+                            </AppServicesContext>
+                        ) : (
+                            <AppTheme appearance="system">
+                                {launch.status === 'failed' && (
+                                    <StorageFailureScreen onRetry={retryLaunch} />
+                                )}
+                            </AppTheme>
+                        )}
+                    </ReduceMotionProvider>
                 </PlatformContext>
             </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,7 +1,7 @@
 const darkColors = {
     background: '#111111',
     surface: 'rgba(255, 255, 255, 0.07)',
-    surfaceOnArtwork: 'rgba(0, 0, 0, 0.3)',
+    surfaceOnArtwork: 'rgba(0, 0, 0, 0.38)',
     surfaceElevated: '#1E1E20',
     barBackground: 'rgba(17, 17, 17, 0.9)',
     miniPlayerBackground: 'rgba(42, 42, 45, 0.92)',
@@ -52,3 +52,6 @@ const lightColors: Colors = {
 };
 
 export const COLORS = { dark: darkColors, light: lightColors };
+
+/** The strongest glow under which secondary text keeps a contrast of 4.5:1 on any artwork. */
+export const GLOW_OPACITY = 0.25;

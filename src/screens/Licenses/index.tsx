@@ -32,6 +32,7 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
             header={<NavigationBar title={t('settings.licenses')} onBack={navigation.goBack} />}
         >
             <ScreenList
+                isBounded
                 data={licenses}
                 keyExtractor={license => license.name}
                 renderItem={({ item }) => (

@@ -103,7 +103,6 @@ function NowPlayingContent({
             <BlurredArtwork
                 path={track?.posterPath ?? null}
                 height={height * GLOW_HEIGHT_RATIOS[view]}
-                isDimmed={view !== 'cover'}
             />
             <Column
                 style={{

@@ -75,7 +75,7 @@ export function PlaybackError({ failure }: { failure: PlaybackFailure }): ReactN
 
     return (
         <Background>
-            <BlurredArtwork path={item?.backdropPath ?? null} height={height} isDimmed />
+            <BlurredArtwork path={item?.backdropPath ?? null} height={height} />
             <ScrollView
                 aria-live="polite"
                 alwaysBounceVertical={false}

@@ -1,5 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE } from '@/theme/typography';
+import { useFontScale } from '@/components/useFontScale';
 
 const MIN_HEIGHT = 58;
 const TEXT_HEIGHT = 39;
@@ -7,6 +6,6 @@ const VERTICAL_PADDING = 12;
 
 /** The height of a thumbnail beside one line of title and one of artist, at the user's text size. */
 export function useTrackRowHeight(): number {
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const fontScale = useFontScale();
     return Math.max(MIN_HEIGHT, Math.ceil(TEXT_HEIGHT * fontScale) + VERTICAL_PADDING);
 }
