@@ -3,25 +3,20 @@ import { DEMO_ITEMS } from '../dev/demo-library/demoItems';
 import { TEST_LOGINS } from '../dev/testLogins';
 import { press, test } from './fixtures';
 import { choosePlexServer, openPlexSignIn, requestPlexCode } from './steps/plexSignIn';
+import {
+    playItem,
+    pressControl,
+    readVideoState,
+    seekToRatio,
+    waitForDecodedFrames,
+} from './steps/video';
 
 const { title } = DEMO_ITEMS.directPlayMovie;
 /** A click in the middle of the seek bar lands beyond this, in the 10-minute movie. */
 const MIN_STOP_SECONDS = 240;
 
-async function waitForDecodedFrames(page: Page): Promise<void> {
-    await expect
-        .poll(() =>
-            page
-                .locator('video')
-                .evaluate(
-                    (video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames,
-                ),
-        )
-        .toBeGreaterThan(0);
-}
-
-function getPositionSeconds(page: Page): Promise<number> {
-    return page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+async function getPositionSeconds(page: Page): Promise<number> {
+    return (await readVideoState(page)).currentTime;
 }
 
 test('signs in to Plex by code, plays a movie and resumes it', async ({ page, context, plex }) => {
@@ -35,14 +30,13 @@ test('signs in to Plex by code, plays a movie and resumes it', async ({ page, co
     await linkPage.close();
     await choosePlexServer(page, plex);
 
-    await press(page, new RegExp(`^${title}, `));
-    await press(page, 'Play');
+    await playItem(page, { title });
     await waitForDecodedFrames(page);
-    await press(page, 'Pause');
-    await page.getByRole('slider', { name: 'Playback position' }).click();
+    await pressControl(page, 'Pause');
+    await seekToRatio(page, 0.5);
     await expect.poll(() => getPositionSeconds(page)).toBeGreaterThan(MIN_STOP_SECONDS);
     const stopSeconds = await getPositionSeconds(page);
-    await press(page, 'Close player');
+    await pressControl(page, 'Close player');
     await press(page, 'Back');
     const firstReport = page.waitForRequest(/\/timeline\?.*state=playing/);
     await press(page, `Resume ${title}`);

@@ -17,11 +17,15 @@ export function readVideoState(page: Page): Promise<VideoState> {
     }));
 }
 
-/** Resolves once the video decodes frames and its time advances. */
-export async function waitForPlayback(page: Page): Promise<void> {
+export async function waitForDecodedFrames(page: Page): Promise<void> {
     await expect
         .poll(async () => (await readVideoState(page)).decodedFrameCount)
         .toBeGreaterThan(0);
+}
+
+/** Resolves once the video decodes frames and its time advances. */
+export async function waitForPlayback(page: Page): Promise<void> {
+    await waitForDecodedFrames(page);
     const { currentTime } = await readVideoState(page);
     await expect
         .poll(async () => (await readVideoState(page)).currentTime)
@@ -35,7 +39,7 @@ export async function playItem(page: Page, { title }: { title: string }): Promis
 }
 
 /** Runs `action` with the controls on screen, and again if they hide before it completes. */
-async function withControls(page: Page, action: () => Promise<void>): Promise<void> {
+async function runWithControls(page: Page, action: () => Promise<void>): Promise<void> {
     await expect(async () => {
         const showControls = page.getByRole('button', { name: 'Show controls' });
         if (await showControls.isVisible()) {
@@ -47,13 +51,13 @@ async function withControls(page: Page, action: () => Promise<void>): Promise<vo
 
 export function pressControl(page: Page, name: string | RegExp): Promise<void> {
     const control = page.getByRole('button', { name, exact: true }).last();
-    return withControls(page, () => control.click({ timeout: RETRY_TIMEOUT_MS }));
+    return runWithControls(page, () => control.click({ timeout: RETRY_TIMEOUT_MS }));
 }
 
 /** Taps the seek bar at a fraction of its width. */
 export function seekToRatio(page: Page, ratio: number): Promise<void> {
     const bar = page.getByRole('slider', { name: 'Playback position' });
-    return withControls(page, async () => {
+    return runWithControls(page, async () => {
         const box = await bar.boundingBox({ timeout: RETRY_TIMEOUT_MS });
         const position = { x: (box?.width ?? 0) * ratio, y: (box?.height ?? 0) / 2 };
         await bar.click({ position, timeout: RETRY_TIMEOUT_MS });

@@ -1,18 +1,24 @@
-import { startFakeServer } from '../../dev/fake-servers/shared/startFakeServer';
-import { addCleanup } from '../../test/support/cleanup';
+import type { Server, ServerAddress } from '@/domain/server';
+import type { FakeServer } from '../../dev/fake-servers/shared/startFakeServer';
 import { createServer, TEST_TIMEOUTS } from '../../test/fixtures/factories';
 import { createFakeNetwork } from '../../test/fakes/createFakeNetwork';
 import { createMemoryTokenStorage } from '../../test/fakes/createMemoryStorage';
+import { startTestHttpServer } from '../../test/support/startTestHttpServer';
 import { waitUntil } from '../../test/support/waitUntil';
 import { createImageSource } from './createImageSource';
 import { createServerConnection } from './createServerConnection';
 import { readCredentials, writeCredentials } from './credentials';
+import { readRecord } from './readJson';
 import { requestBody } from './sendRequest';
+import type { AuthorizationCheck, ServerProtocol } from './ServerConnection';
 
 const CREDENTIALS = { serverToken: 'token-1', accountToken: null };
 
-async function startHost({ machineId = 'machine-1', validToken = 'token-1' } = {}) {
-    const host = await startFakeServer((request, response) => {
+async function startHost({
+    machineId = 'machine-1',
+    validToken = 'token-1',
+} = {}): Promise<FakeServer> {
+    const host = await startTestHttpServer((request, response) => {
         if (request.path === '/identity') {
             response.json({ machineId });
         } else if (request.headers.token === validToken) {
@@ -21,17 +27,21 @@ async function startHost({ machineId = 'machine-1', validToken = 'token-1' } = {
             response.sendStatus(401);
         }
     });
-    addCleanup(host.close);
+
     return host;
 }
 
-function getPaths(host) {
+function getPaths(host: FakeServer): string[] {
     return host.requests.map(request => request.path);
 }
 
 /** The first host is the local address and the second the remote one. */
-async function setUpConnection(hosts, protocolOverrides = {}, serverOverrides = {}) {
-    const addresses = hosts.map(({ url }, index) => ({
+async function setUpConnection(
+    hosts: FakeServer[],
+    protocolOverrides: Partial<ServerProtocol> = {},
+    serverOverrides: Partial<Server> = {},
+) {
+    const addresses = hosts.map(({ url }, index): ServerAddress => ({
         url,
         type: index === 0 ? 'local' : 'remote',
     }));
@@ -39,7 +49,7 @@ async function setUpConnection(hosts, protocolOverrides = {}, serverOverrides = 
     const tokenStorage = createMemoryTokenStorage();
     await writeCredentials(tokenStorage, server.tokenRef, CREDENTIALS);
     const network = createFakeNetwork();
-    const events = [];
+    const events: string[] = [];
     const connection = createServerConnection({
         getServer: () => server,
         onEvent(event) {
@@ -47,10 +57,10 @@ async function setUpConnection(hosts, protocolOverrides = {}, serverOverrides = 
             server.status = event.name === 'unauthorized' ? 'unauthorized' : server.status;
         },
         protocol: {
-            readIdentity: async (baseUrl, timeoutMs) => ({
-                baseUrl,
-                ...(await requestBody({ baseUrl, path: '/identity', timeoutMs })),
-            }),
+            async readIdentity(baseUrl, timeoutMs) {
+                const body = await requestBody({ baseUrl, path: '/identity', timeoutMs });
+                return { baseUrl, machineId: String(readRecord(body).machineId) };
+            },
             createHeaders: (_server, { serverToken }) => ({ token: serverToken }),
             checkAuthorization: async () => ({ result: 'retry', credentials: CREDENTIALS }),
             ...protocolOverrides,
@@ -59,7 +69,8 @@ async function setUpConnection(hosts, protocolOverrides = {}, serverOverrides = 
         tokenStorage,
         network,
     });
-    const requestItems = (method = 'GET') => connection.request({ path: '/items', method });
+    const requestItems = (method: 'GET' | 'POST' = 'GET') =>
+        connection.request({ path: '/items', method });
     return { connection, requestItems, server, tokenStorage, network, events };
 }
 
@@ -104,7 +115,7 @@ describe('URL selection', () => {
 
         await connection.connect();
 
-        await waitUntil(() => expect(connection.getVerifiedConnection().baseUrl).toBe(local.url));
+        await waitUntil(() => expect(connection.getVerifiedConnection()?.baseUrl).toBe(local.url));
     });
 
     it('repeats a read on another URL when the selected one fails', async () => {
@@ -146,7 +157,9 @@ describe('URL selection', () => {
     it('looks up new addresses when every saved one fails', async () => {
         const [oldHost, newHost] = [await startHost(), await startHost()];
         await oldHost.close();
-        const discoverAddresses = async () => [{ url: newHost.url, type: 'remote' }];
+        const discoverAddresses = async (): Promise<ServerAddress[]> => [
+            { url: newHost.url, type: 'remote' },
+        ];
         const { requestItems } = await setUpConnection([oldHost], { discoverAddresses });
 
         expect(await requestItems()).toEqual({ servedBy: newHost.url });
@@ -166,7 +179,10 @@ describe('authorization', () => {
 
     it('stores a replacement token that works', async () => {
         const credentials = { serverToken: 'token-2', accountToken: 'account' };
-        const checkAuthorization = async () => ({ result: 'retry', credentials });
+        const checkAuthorization = async (): Promise<AuthorizationCheck> => ({
+            result: 'retry',
+            credentials,
+        });
         const host = await startHost({ validToken: 'token-2' });
         const { requestItems, tokenStorage, server } = await setUpConnection([host], {
             checkAuthorization,
@@ -178,7 +194,7 @@ describe('authorization', () => {
     });
 
     it('treats a 401 with a valid token as forbidden, not as a sign-out', async () => {
-        const checkAuthorization = async () => ({ result: 'valid' });
+        const checkAuthorization = async (): Promise<AuthorizationCheck> => ({ result: 'valid' });
         const host = await startHost({ validToken: 'token-2' });
         const { requestItems, events } = await setUpConnection([host], { checkAuthorization });
 

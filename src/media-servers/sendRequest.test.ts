@@ -1,15 +1,12 @@
-import { startFakeServer } from '../../dev/fake-servers/shared/startFakeServer';
-import { addCleanup } from '../../test/support/cleanup';
-import { requestBody, sendRequest } from './sendRequest';
+import type { RequestHandler } from 'express';
+import { startTestHttpServer } from '../../test/support/startTestHttpServer';
+import { requestBody, type RequestOptions, sendRequest } from './sendRequest';
 
-async function startServer(handler) {
-    const server = await startFakeServer(handler);
-    addCleanup(server.close);
-    return server;
-}
-
-async function requestFrom(handler, options = {}) {
-    const { url } = await startServer(handler);
+async function requestFrom(
+    handler: RequestHandler,
+    options: Partial<RequestOptions> = {},
+): Promise<unknown> {
+    const { url } = await startTestHttpServer(handler);
     return requestBody({ baseUrl: url, path: '/items', timeoutMs: 30_000, ...options });
 }
 
@@ -37,7 +34,7 @@ describe('requestBody', () => {
         ).rejects.toMatchObject({ kind });
     });
 
-    it.each([
+    it.each<[string, RequestHandler, string]>([
         [
             'an HTML page',
             (_, response) => response.send('<html>Sign in to this network</html>'),
@@ -53,7 +50,7 @@ describe('requestBody', () => {
         await expect(requestFrom(handler)).rejects.toMatchObject({ kind });
     });
 
-    it.each([
+    it.each<[string, RequestHandler]>([
         ['no response', () => undefined],
         ['a stalled body', (_, response) => response.write('{')],
     ])('times out on %s', async (_description, handler) => {
@@ -71,8 +68,8 @@ describe('requestBody', () => {
     });
 
     it('reports the final URL of a redirect', async () => {
-        const target = await startServer((_, response) => response.json({}));
-        const { url } = await startServer((_, response) =>
+        const target = await startTestHttpServer((_, response) => response.json({}));
+        const { url } = await startTestHttpServer((_, response) =>
             response.redirect(`${target.url}/moved`),
         );
 
@@ -92,7 +89,7 @@ describe('requestBody', () => {
     });
 
     it('does not contact a host that the path names', async () => {
-        const otherServer = await startServer((_, response) => response.json({}));
+        const otherServer = await startTestHttpServer((_, response) => response.json({}));
 
         await requestFrom((_, response) => response.json({}), { path: `${otherServer.url}/items` });
 

@@ -58,9 +58,9 @@ describe('reports during playback', () => {
 
     it('waits for a slow report and then sends only the latest one', async () => {
         const { reports, client, getSentReports } = await startPlayback();
-        let respond = () => {};
+        let sendResponse = () => {};
         client.sendReport.mockReturnValueOnce(
-            new Promise(resolve => (respond = () => resolve({ terminationMessage: null }))),
+            new Promise(resolve => (sendResponse = () => resolve({ terminationMessage: null }))),
         );
         reports.reportPause(101_000);
         await jest.advanceTimersByTimeAsync(0);
@@ -69,7 +69,7 @@ describe('reports during playback', () => {
         const stop = reports.reportStop(103_000);
         await jest.advanceTimersByTimeAsync(0);
         expect(getSentReports().at(-1)).toBe('pause 101000');
-        respond();
+        sendResponse();
         await stop;
 
         expect(getSentReports()).toEqual(['start 100000', 'pause 101000', 'stop 103000']);

@@ -18,7 +18,7 @@ import {
 const HEVC = { codec: 'hevc', codecTag: 'hvc1' };
 const HDR10 = { ...HEVC, bitDepth: 10, hdr: 'hdr10', baseLayerHdr: 'hdr10' } as const;
 
-function select(overrides: Partial<MediaVersion> = {}): PlaybackSelection {
+function createSelection(overrides: Partial<MediaVersion> = {}): PlaybackSelection {
     const version = createMediaVersion(overrides);
     return {
         version,
@@ -27,16 +27,19 @@ function select(overrides: Partial<MediaVersion> = {}): PlaybackSelection {
     };
 }
 
-function withVideo(video: Partial<VideoFormat>): Partial<MediaVersion> {
+function createVideoFields(video: Partial<VideoFormat>): Partial<MediaVersion> {
     return { video: createVideoFormat(video) };
 }
 
-function withAudio(codec: string, channelCount: number): Partial<MediaVersion> {
+function createAudioFields(codec: string, channelCount: number): Partial<MediaVersion> {
     return { audioTracks: [createAudioTrack({ codec, channelCount })] };
 }
 
 function summarizeDecision(file: Partial<MediaVersion>, conditions: Partial<PlaybackConditions>) {
-    const { mode, reason } = decidePlaybackMode(select(file), createConditions(conditions));
+    const { mode, reason } = decidePlaybackMode(
+        createSelection(file),
+        createConditions(conditions),
+    );
     return reason ? `${mode}:${reason}` : mode;
 }
 
@@ -64,25 +67,25 @@ describe('decidePlaybackMode by device', () => {
     const TABLE: [string, Partial<MediaVersion>, string[]][] = [
         ['H.264 in MP4', {}, [direct, direct, direct, direct, direct]],
         ['H.264 in MKV', { container: 'mkv' }, [container, container, direct, direct, direct]],
-        ['HEVC tagged hvc1', withVideo(HEVC), [direct, direct, direct, direct, direct]],
-        ['HEVC tagged hev1', withVideo({ ...HEVC, codecTag: 'hev1' }), [tag, tag, direct, direct, direct]],
-        ['HEVC without a tag', withVideo({ ...HEVC, codecTag: null }), [tag, tag, direct, direct, direct]],
-        ['AV1', withVideo({ codec: 'av1' }), [codec, direct, direct, codec, direct]],
-        ['VC-1', withVideo({ codec: 'vc1' }), [codec, codec, codec, codec, codec]],
-        ['10-bit H.264', withVideo({ bitDepth: 10 }), [depth, depth, depth, depth, depth]],
-        ['10-bit HEVC', withVideo({ ...HEVC, bitDepth: 10 }), [direct, direct, direct, depth, direct]],
-        ['4K', withVideo({ width: 3840, height: 2160 }), [direct, direct, direct, size, direct]],
-        ['portrait 1080p', withVideo({ width: 1080, height: 1920 }), [direct, direct, direct, direct, direct]],
-        ['interlaced video', withVideo({ isInterlaced: true }), [interlaced, interlaced, interlaced, interlaced, direct]],
-        ['HDR10', withVideo(HDR10), [direct, direct, direct, hdr, direct]],
-        ['HDR10+', withVideo({ ...HDR10, hdr: 'hdr10plus' }), [direct, direct, direct, hdr, direct]],
-        ['HLG', withVideo({ ...HDR10, hdr: 'hlg', baseLayerHdr: 'hlg' }), [direct, direct, direct, hdr, direct]],
-        ['Dolby Vision 5', withVideo({ ...HDR10, hdr: 'dv5', baseLayerHdr: null }), [direct, direct, direct, dolby, dolby]],
-        ['Dolby Vision 7', withVideo({ ...HDR10, hdr: 'dv7' }), [baseLayer, baseLayer, baseLayer, hdr, baseLayer]],
-        ['Dolby Vision 8', withVideo({ ...HDR10, hdr: 'dv8' }), [direct, direct, direct, hdr, direct]],
-        ['E-AC-3 5.1', withAudio('eac3', 6), [direct, direct, direct, audio, direct]],
-        ['TrueHD Atmos', withAudio('truehd', 8), [audio, audio, audio, audio, direct]],
-        ['DTS-HD', withAudio('dts', 8), [audio, audio, audio, audio, direct]],
+        ['HEVC tagged hvc1', createVideoFields(HEVC), [direct, direct, direct, direct, direct]],
+        ['HEVC tagged hev1', createVideoFields({ ...HEVC, codecTag: 'hev1' }), [tag, tag, direct, direct, direct]],
+        ['HEVC without a tag', createVideoFields({ ...HEVC, codecTag: null }), [tag, tag, direct, direct, direct]],
+        ['AV1', createVideoFields({ codec: 'av1' }), [codec, direct, direct, codec, direct]],
+        ['VC-1', createVideoFields({ codec: 'vc1' }), [codec, codec, codec, codec, codec]],
+        ['10-bit H.264', createVideoFields({ bitDepth: 10 }), [depth, depth, depth, depth, depth]],
+        ['10-bit HEVC', createVideoFields({ ...HEVC, bitDepth: 10 }), [direct, direct, direct, depth, direct]],
+        ['4K', createVideoFields({ width: 3840, height: 2160 }), [direct, direct, direct, size, direct]],
+        ['portrait 1080p', createVideoFields({ width: 1080, height: 1920 }), [direct, direct, direct, direct, direct]],
+        ['interlaced video', createVideoFields({ isInterlaced: true }), [interlaced, interlaced, interlaced, interlaced, direct]],
+        ['HDR10', createVideoFields(HDR10), [direct, direct, direct, hdr, direct]],
+        ['HDR10+', createVideoFields({ ...HDR10, hdr: 'hdr10plus' }), [direct, direct, direct, hdr, direct]],
+        ['HLG', createVideoFields({ ...HDR10, hdr: 'hlg', baseLayerHdr: 'hlg' }), [direct, direct, direct, hdr, direct]],
+        ['Dolby Vision 5', createVideoFields({ ...HDR10, hdr: 'dv5', baseLayerHdr: null }), [direct, direct, direct, dolby, dolby]],
+        ['Dolby Vision 7', createVideoFields({ ...HDR10, hdr: 'dv7' }), [baseLayer, baseLayer, baseLayer, hdr, baseLayer]],
+        ['Dolby Vision 8', createVideoFields({ ...HDR10, hdr: 'dv8' }), [direct, direct, direct, hdr, direct]],
+        ['E-AC-3 5.1', createAudioFields('eac3', 6), [direct, direct, direct, audio, direct]],
+        ['TrueHD Atmos', createAudioFields('truehd', 8), [audio, audio, audio, audio, direct]],
+        ['DTS-HD', createAudioFields('dts', 8), [audio, audio, audio, audio, direct]],
     ];
 
     it.each(TABLE)('decides %s on each device', (_name, file, expected) => {
@@ -132,7 +135,7 @@ describe('decidePlaybackMode by track', () => {
     it.each<[string, Partial<MediaVersion>, Partial<PlaybackConditions>, string]>([
         [
             'converts more channels than the decoder has',
-            withAudio('ac3', 8),
+            createAudioFields('ac3', 8),
             {},
             'remux:audioChannelsUnsupported',
         ],
@@ -178,7 +181,7 @@ describe('decidePlaybackMode by track', () => {
 });
 
 describe('decidePlaybackMode for any file', () => {
-    const SETTINGS = { seed: 7, numRuns: 300 };
+    const PROPERTY_OPTIONS = { seed: 7, numRuns: 300 };
     const videos = fc
         .record({
             codec: fc.constantFrom('h264', 'hevc', 'av1', 'vp9', 'unknown'),
@@ -206,15 +209,15 @@ describe('decidePlaybackMode for any file', () => {
         const audioCodecs = fc.constantFrom('truehd', 'dts', 'eac3', 'unknown');
         fc.assert(
             fc.property(files, conditionSets, audioCodecs, (file, conditions, audioCodec) => {
-                const withAac = decidePlaybackMode(select(file), conditions);
+                const withAac = decidePlaybackMode(createSelection(file), conditions);
                 const withOther = decidePlaybackMode(
-                    select({ ...file, ...withAudio(audioCodec, 8) }),
+                    createSelection({ ...file, ...createAudioFields(audioCodec, 8) }),
                     conditions,
                 );
 
                 expect(withOther.mode === 'transcode').toBe(withAac.mode === 'transcode');
             }),
-            SETTINGS,
+            PROPERTY_OPTIONS,
         );
     });
 
@@ -224,11 +227,11 @@ describe('decidePlaybackMode for any file', () => {
                 fc.pre(!conditions.capabilities.hdrFormats.includes('dv5'));
                 const video: VideoFormat = { ...file.video, hdr: 'dv5', baseLayerHdr: null };
 
-                expect(decidePlaybackMode(select({ ...file, video }), conditions).mode).toBe(
-                    'transcode',
-                );
+                expect(
+                    decidePlaybackMode(createSelection({ ...file, video }), conditions).mode,
+                ).toBe('transcode');
             }),
-            SETTINGS,
+            PROPERTY_OPTIONS,
         );
     });
 
@@ -240,10 +243,11 @@ describe('decidePlaybackMode for any file', () => {
                     (file.bitrateKbps ?? 0) > (remote.remoteBitrateCapKbps ?? Infinity);
 
                 expect(
-                    decidePlaybackMode(select(file), remote).reason === 'bitrateAboveLimit',
+                    decidePlaybackMode(createSelection(file), remote).reason ===
+                        'bitrateAboveLimit',
                 ).toBe(exceedsCap);
             }),
-            SETTINGS,
+            PROPERTY_OPTIONS,
         );
     });
 });

@@ -1,33 +1,27 @@
-import { createFakePlatform } from '../../test/fakes/createFakePlatform';
-import { startTestJellyfin } from '../../test/support/startTestServer';
+import { startSignedIn } from '../../test/support/startSignedIn';
 import { startTestServices } from '../../test/support/startTestServices';
 import { selectServers } from './servers';
 import { selectSettings, settingsChanged } from './settings';
 import { selectHasWriteFailed } from './storage';
 
-async function createUsedPlatform() {
-    const server = await startTestJellyfin();
-    const platform = createFakePlatform();
-    const services = await startTestServices({
-        platform,
-        signIns: [server.createSignInResult()],
+async function createSignedInPlatform() {
+    const { platform, dispose } = await startSignedIn('jellyfin', {
         settings: { appearance: 'dark' },
     });
-    await services.flushState();
-    services.dispose();
+    dispose();
     return platform;
 }
 
 describe('loadStore', () => {
     it('restores servers and settings', async () => {
-        const { store } = await startTestServices({ platform: await createUsedPlatform() });
+        const { store } = await startTestServices({ platform: await createSignedInPlatform() });
 
         expect(selectServers(store.getState())).toHaveLength(1);
         expect(selectSettings(store.getState()).appearance).toBe('dark');
     });
 
     it('erases neither state nor tokens when a read fails', async () => {
-        const platform = await createUsedPlatform();
+        const platform = await createSignedInPlatform();
         const storedRows = new Map(platform.keyValueStorage.rows);
         jest.spyOn(platform.keyValueStorage, 'getItem').mockRejectedValue(new Error('I/O error'));
         jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
@@ -43,7 +37,7 @@ describe('loadStore', () => {
     });
 
     it('rejects a row that was cut off during a write', async () => {
-        const platform = await createUsedPlatform();
+        const platform = await createSignedInPlatform();
         platform.keyValueStorage.rows.set('persist:servers', '{"savedServers":"[');
 
         await expect(startTestServices({ platform })).rejects.toThrow(
@@ -53,10 +47,10 @@ describe('loadStore', () => {
 
     it('frees the offline cache to save state when storage is full', async () => {
         const { store, platform, offlineCache, flushState } = await startTestServices({
-            platform: await createUsedPlatform(),
+            platform: await createSignedInPlatform(),
         });
         const responseKey = {
-            serverId: selectServers(store.getState())[0].id,
+            serverId: selectServers(store.getState())[0]!.id,
             queryName: 'detail',
             argumentsJson: '1',
         };

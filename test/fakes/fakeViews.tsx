@@ -11,7 +11,7 @@ import type {
 
 // Each fake renders a View that carries its props, so a test reads them and calls their handlers.
 
-const HIDDEN_TOO = { includeHiddenElements: true };
+const INCLUDING_HIDDEN = { includeHiddenElements: true };
 
 export function FakeImage(props: ImageProps): ReactNode {
     return <View testID="image" {...props} />;
@@ -34,12 +34,13 @@ export function FakeVideo({ ref, ...props }: VideoProps): ReactNode {
 }
 
 export function getImageSources(): ImageProps['source'][] {
-    return screen.queryAllByTestId('image', HIDDEN_TOO).map(image => image.props.source);
+    return screen.queryAllByTestId('image', INCLUDING_HIDDEN).map(image => image.props.source);
 }
 
 export async function findVideoProps(): Promise<VideoProps> {
     // The test renderer does not type an element's props; these are `FakeVideo`'s.
-    return (await screen.findByTestId('video', HIDDEN_TOO)).props as VideoProps;
+    // Testing Library types the props of every element as a plain record.
+    return (await screen.findByTestId('video', INCLUDING_HIDDEN)).props as VideoProps;
 }
 
 /** Waits for the video view, reports it loaded at its start position, and returns its props. */

@@ -9,7 +9,7 @@ import { createJellyfinTarget } from '../contract/targets/jellyfin';
 import { waitUntil } from '../support/waitUntil';
 import { startTestJellyfin } from '../support/startTestServer';
 
-async function setUp(
+async function setUpClient(
     login: TestLogin = TEST_LOGINS.withoutProgress,
     options?: FakeJellyfinOptions,
 ) {
@@ -33,7 +33,7 @@ async function setUp(
 const TRANSCODE = { decision: { mode: 'transcode', reason: 'directPlayFailed' } } as const;
 
 it('opens a video without waiting for the resume position', async () => {
-    const { openMovie } = await setUp();
+    const { openMovie } = await setUpClient();
     const startPositionMs = new Promise<number>(() => undefined);
 
     const stream = await openMovie(DEMO_ITEMS.directPlayMovie, { startPositionMs });
@@ -42,7 +42,7 @@ it('opens a video without waiting for the resume position', async () => {
 });
 
 it('requests the position of every version at once after the detail has loaded', async () => {
-    const { server, client, getDetail } = await setUp();
+    const { server, client, getDetail } = await setUpClient();
     const { item, versions } = await getDetail(DEMO_ITEMS.multiVersionMovie);
     server.clearRequests();
     server.setFault({ type: 'timeout' });
@@ -58,7 +58,7 @@ it.each([
     [true, 'burnedIn'],
     [false, 'text'],
 ])('selects a subtitle on the server only when it is a bitmap: %s', async (isBitmap, delivery) => {
-    const { getDetail, openMovie } = await setUp();
+    const { getDetail, openMovie } = await setUpClient();
     const { versions } = await getDetail(DEMO_ITEMS.mkvMovie);
     const subtitleTrack = versions[0]!.subtitleTracks.find(track => track.isBitmap === isBitmap);
 
@@ -69,13 +69,13 @@ it.each([
 });
 
 it('plays a 20 Mbit/s file directly when there is no cap', async () => {
-    const { openMovie } = await setUp();
+    const { openMovie } = await setUpClient();
 
     expect((await openMovie(DEMO_ITEMS.highBitrateMovie)).decision.mode).toBe('direct');
 });
 
 it('reports a conversion that the user’s policy forbids', async () => {
-    const { openMovie } = await setUp(TEST_LOGINS.withoutTranscoding);
+    const { openMovie } = await setUpClient(TEST_LOGINS.withoutTranscoding);
 
     await expect(openMovie(DEMO_ITEMS.directPlayMovie, TRANSCODE)).rejects.toMatchObject({
         kind: 'conversionForbidden',
@@ -83,7 +83,7 @@ it('reports a conversion that the user’s policy forbids', async () => {
 });
 
 it('stops the transcode of a closed stream', async () => {
-    const { server, client, openMovie } = await setUp();
+    const { server, client, openMovie } = await setUpClient();
     const { session } = await openMovie(DEMO_ITEMS.directPlayMovie, TRANSCODE);
 
     await client.playback.closeStream(session);
@@ -92,7 +92,7 @@ it('stops the transcode of a closed stream', async () => {
 });
 
 it('reads an episode’s intro and credits from its media segments', async () => {
-    const { server, client } = await setUp();
+    const { server, client } = await setUpClient();
 
     const markers = await client.playback.getMarkers(
         server.getItemId(DEMO_ITEMS.multiTrackEpisode),
@@ -102,7 +102,7 @@ it('reads an episode’s intro and credits from its media segments', async () =>
 });
 
 it('keeps the base path in a stream URL', async () => {
-    const { server, openMovie } = await setUp(undefined, { basePath: '/jellyfin' });
+    const { server, openMovie } = await setUpClient(undefined, { basePath: '/jellyfin' });
 
     const { source } = await openMovie(DEMO_ITEMS.directPlayMovie, TRANSCODE);
 
@@ -110,7 +110,7 @@ it('keeps the base path in a stream URL', async () => {
 });
 
 it('stores a delayed position on the item, not the version, on Jellyfin 10', async () => {
-    const { server, client, getDetail } = await setUp(undefined, { version: '10.11.11' });
+    const { server, client, getDetail } = await setUpClient(undefined, { version: '10.11.11' });
     const { item, versions } = await getDetail(DEMO_ITEMS.multiVersionMovie);
     const { id: versionId, durationMs } = versions.at(-1)!;
     const progress = { itemId: item.id, versionId, durationMs, positionMs: durationMs / 2 };
@@ -121,7 +121,7 @@ it('stores a delayed position on the item, not the version, on Jellyfin 10', asy
 });
 
 it('reports a delayed position as a stop when user data may not be written', async () => {
-    const { server, client, getDetail } = await setUp();
+    const { server, client, getDetail } = await setUpClient();
     const { item, versions } = await getDetail(DEMO_ITEMS.directPlayMovie);
     const { id: versionId, durationMs } = versions[0]!;
     const progress = { itemId: item.id, versionId, durationMs, positionMs: durationMs / 2 };
@@ -133,7 +133,7 @@ it('reports a delayed position as a stop when user data may not be written', asy
 });
 
 it('lists both movies and shows as recently added to a mixed library', async () => {
-    const { client } = await setUp();
+    const { client } = await setUpClient();
     const libraries = await client.library.getLibraries();
     const library = libraries.find(({ title }) => title === SECTION_TITLES.mixed)!;
 
@@ -143,14 +143,14 @@ it('lists both movies and shows as recently added to a mixed library', async () 
 });
 
 it('does not take a 401 for one resource as a revoked token', async () => {
-    const { server, client } = await setUp();
+    const { server, client } = await setUpClient();
     server.setFault({ type: 'status', status: 401, path: '/UserViews' });
 
     await expect(client.library.getLibraries()).rejects.toMatchObject({ kind: 'forbidden' });
 });
 
 it('revokes the token at sign-out', async () => {
-    const { client } = await setUp();
+    const { client } = await setUpClient();
 
     await client.signOut();
 

@@ -1,19 +1,11 @@
-import type { RequestHandler } from 'express';
 import { discoverServer } from '@/media-servers/jellyfin/discoverServer';
 import type { PublicInfo } from '@/media-servers/jellyfin/probeServer';
-import { startFakeServer, type FakeServer } from '../../dev/fake-servers/shared/startFakeServer';
-import { addCleanup } from '../support/cleanup';
 import { TEST_TIMEOUTS } from '../fixtures/factories';
+import { startTestHttpServer } from '../support/startTestHttpServer';
 import { startTestJellyfin } from '../support/startTestServer';
 
-function discover(addressText: string): Promise<PublicInfo> {
+function discoverAddress(addressText: string): Promise<PublicInfo> {
     return discoverServer(addressText, TEST_TIMEOUTS);
-}
-
-async function startOtherServer(handler: RequestHandler): Promise<FakeServer> {
-    const server = await startFakeServer(handler);
-    addCleanup(server.close);
-    return server;
 }
 
 it.each([
@@ -24,24 +16,24 @@ it.each([
 ])('resolves %j to the base URL with its base path', async template => {
     const server = await startTestJellyfin({ basePath: '/jellyfin' });
 
-    const info = await discover(template.replace('PORT', String(server.port)));
+    const info = await discoverAddress(template.replace('PORT', String(server.port)));
 
     expect(info).toMatchObject({ baseUrl: server.url, machineId: server.machineId });
 });
 
 it('returns the final URL of a redirect to another server', async () => {
     const server = await startTestJellyfin();
-    const proxy = await startOtherServer((request, response) =>
+    const proxy = await startTestHttpServer((request, response) =>
         response.redirect(301, server.url + request.path),
     );
 
-    expect(await discover(proxy.url)).toMatchObject({ baseUrl: server.url });
+    expect(await discoverAddress(proxy.url)).toMatchObject({ baseUrl: server.url });
 });
 
 it('does not fall back to plain HTTP from a typed https://', async () => {
     const server = await startTestJellyfin();
 
-    const discovery = discover(server.url.replace('http:', 'https:'));
+    const discovery = discoverAddress(server.url.replace('http:', 'https:'));
 
     await expect(discovery).rejects.toMatchObject({ failure: 'serverNotFound' });
 });
@@ -49,7 +41,7 @@ it('does not fall back to plain HTTP from a typed https://', async () => {
 it('sends no authorization header', async () => {
     const server = await startTestJellyfin();
 
-    await discover(server.url);
+    await discoverAddress(server.url);
 
     expect(server.requests.map(({ headers }) => headers.authorization)).toEqual([undefined]);
 });
@@ -57,7 +49,7 @@ it('sends no authorization header', async () => {
 it.each(['10.10.0', '10.11.11', '12.0.0', '13.1.0'])('accepts version %s', async version => {
     const server = await startTestJellyfin({ version });
 
-    expect(await discover(server.url)).toMatchObject({ baseUrl: server.url });
+    expect(await discoverAddress(server.url)).toMatchObject({ baseUrl: server.url });
 });
 
 it.each([
@@ -68,21 +60,23 @@ it.each([
 ] as const)('reports a server with %j as %s', async (options, failure) => {
     const server = await startTestJellyfin(options);
 
-    await expect(discover(`127.0.0.1:${server.port}`)).rejects.toMatchObject({ failure });
+    await expect(discoverAddress(`127.0.0.1:${server.port}`)).rejects.toMatchObject({ failure });
 });
 
 it('reports an empty 503 as refused remote access', async () => {
-    const server = await startOtherServer((_request, response) => response.status(503).end());
+    const server = await startTestHttpServer((_request, response) => response.status(503).end());
 
-    await expect(discover(server.url)).rejects.toMatchObject({ failure: 'remoteAccessDisabled' });
+    await expect(discoverAddress(server.url)).rejects.toMatchObject({
+        failure: 'remoteAccessDisabled',
+    });
 });
 
 it('does not take another product for Jellyfin', async () => {
-    const server = await startOtherServer((_request, response) =>
+    const server = await startTestHttpServer((_request, response) =>
         response.json({ Id: 'other', Version: '14.8.0', ServerName: 'Other' }),
     );
 
-    await expect(discover(server.url)).rejects.toMatchObject({ failure: 'serverNotFound' });
+    await expect(discoverAddress(server.url)).rejects.toMatchObject({ failure: 'serverNotFound' });
 });
 
 it.each([{ type: 'offline' }, { type: 'html' }, { type: 'status', status: 401 }] as const)(
@@ -91,7 +85,9 @@ it.each([{ type: 'offline' }, { type: 'html' }, { type: 'status', status: 401 }]
         const server = await startTestJellyfin();
         server.setFault(fault);
 
-        await expect(discover(server.url)).rejects.toMatchObject({ failure: 'serverNotFound' });
+        await expect(discoverAddress(server.url)).rejects.toMatchObject({
+            failure: 'serverNotFound',
+        });
     },
 );
 
@@ -108,5 +104,5 @@ it.each([
     ['not an address', 'addressInvalid'],
     ['a'.repeat(2_001), 'addressTooLong'],
 ])('refuses invalid input %#', async (text, failure) => {
-    await expect(discover(text)).rejects.toMatchObject({ failure });
+    await expect(discoverAddress(text)).rejects.toMatchObject({ failure });
 });

@@ -6,10 +6,11 @@ import type {
 } from '@/media-servers/MediaServerClient';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import type { DemoItemReference } from '../../dev/demo-library/items';
-import { startFakePlex, type FakePlex } from '../../dev/fake-servers/plex/startFakePlex';
+import type { FakePlex } from '../../dev/fake-servers/plex/startFakePlex';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
 import { connectToFakePlex } from '../support/connectToFakePlex';
+import { startTestPlex } from '../support/startTestServer';
 
 const DIRECT: PlaybackDecision = { mode: 'direct', reason: null };
 const REMUX: PlaybackDecision = { mode: 'remux', reason: 'containerUnsupported' };
@@ -19,11 +20,9 @@ let plex: FakePlex;
 let client: MediaServerClient;
 
 beforeEach(async () => {
-    plex = await startFakePlex();
+    plex = await startTestPlex();
     client = await connectToFakePlex(plex);
 });
-
-afterEach(() => plex.close());
 
 interface StreamOptions {
     item?: DemoItemReference;

@@ -1,19 +1,17 @@
 import type { ServerKind } from '@/domain/server';
 import { selectActiveServer } from '@/store/servers';
-import { startFakeServer } from '../../dev/fake-servers/shared/startFakeServer';
-import { addCleanup } from '../support/cleanup';
+import { startTestHttpServer } from '../support/startTestHttpServer';
 import { SERVER_KINDS, startTestServer } from '../support/startTestServer';
 import { startTestServices } from '../support/startTestServices';
 
 /** Signs in to `server`, whose only saved address redirects to `target`. */
-async function startRedirected(kind: ServerKind, targetName: 'sameServer' | 'otherServer') {
+async function signInThroughRedirect(kind: ServerKind, targetName: 'sameServer' | 'otherServer') {
     const server = await startTestServer(kind);
     const target =
         targetName === 'sameServer' ? server : await startTestServer(kind, { name: 'Other' });
-    const proxy = await startFakeServer((request, response) =>
+    const proxy = await startTestHttpServer((request, response) =>
         response.redirect(target.url + request.originalUrl),
     );
-    addCleanup(proxy.close);
     const signIn = server.createSignInResult();
     signIn.server.addresses = [{ url: proxy.url, type: 'remote' }];
     signIn.server.activeUrl = proxy.url;
@@ -25,7 +23,7 @@ async function startRedirected(kind: ServerKind, targetName: 'sameServer' | 'oth
 
 describe.each(SERVER_KINDS)('a redirected %s probe', kind => {
     it('saves the final URL', async () => {
-        const { server, library, getServer } = await startRedirected(kind, 'sameServer');
+        const { server, library, getServer } = await signInThroughRedirect(kind, 'sameServer');
 
         await library.getLibraries();
 
@@ -33,7 +31,7 @@ describe.each(SERVER_KINDS)('a redirected %s probe', kind => {
     });
 
     it('sends no token to the redirecting address', async () => {
-        const { proxy, library, token } = await startRedirected(kind, 'sameServer');
+        const { proxy, library, token } = await signInThroughRedirect(kind, 'sameServer');
 
         await library.getLibraries();
 
@@ -41,7 +39,7 @@ describe.each(SERVER_KINDS)('a redirected %s probe', kind => {
     });
 
     it('sends no token to another server', async () => {
-        const { target, library, token } = await startRedirected(kind, 'otherServer');
+        const { target, library, token } = await signInThroughRedirect(kind, 'otherServer');
 
         await expect(library.getLibraries()).rejects.toMatchObject({ kind: 'unreachable' });
 

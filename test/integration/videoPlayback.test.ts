@@ -1,53 +1,34 @@
 import type { ServerKind } from '@/domain/server';
-import type { VideoController } from '@/playback/video/VideoController';
 import { markWatched } from '@/store/progress/markWatched';
-import { selectActiveServerId } from '@/store/servers';
 import { reconnectServer } from '@/store/servers/thunks';
 import type { AppServices } from '@/store/startAppServices';
-import { connectVideoController } from '@/store/video/connectVideoController';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem, type DemoItemReference } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { addCleanup } from '../support/cleanup';
 import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
 import { createFakePlatform } from '../fakes/createFakePlatform';
-import { SERVER_KINDS, startTestServer } from '../support/startTestServer';
+import {
+    playVideo,
+    type SignedInApp,
+    startSignedIn,
+    startVideo,
+    waitForStream,
+} from '../support/startSignedIn';
+import { SERVER_KINDS } from '../support/startTestServer';
 import { startTestServices, type TestAppOptions } from '../support/startTestServices';
 import { waitUntil } from '../support/waitUntil';
 import { emitProgress, emitStart } from '../support/videoEvents';
 
 const MOVIE = DEMO_ITEMS.directPlayMovie;
 
-function waitForStream(controller: VideoController): Promise<void> {
-    return waitUntil(() => expect(controller.session.getValue().state).toBe('loading'));
-}
-
 /** The real store, reporter and clients against a fake server. */
-async function setUp(kind: ServerKind, options: TestAppOptions = {}) {
-    const server = await startTestServer(kind);
-    const appOptions = { platform: createFakePlatform(), plexUrls: server.plexUrls, ...options };
-    const services = await startTestServices({
-        ...appOptions,
-        signIns: [server.createSignInResult()],
-    });
-    const serverId = selectActiveServerId(services.store.getState())!;
+async function setUpPlayback(kind: ServerKind, options: TestAppOptions = {}) {
+    const services = await startSignedIn(kind, options);
+    const { server, serverId, platform } = services;
     const user = server.getUser(TEST_LOGINS.withProgress);
 
-    function start(item: DemoItemReference, app: AppServices = services): VideoController {
-        const controller = connectVideoController(app, serverId, {
-            itemId: server.getItemId(item),
-        });
-        addCleanup(controller.stop);
-        controller.start();
-        return controller;
-    }
-
-    async function play(item: DemoItemReference, app?: AppServices): Promise<VideoController> {
-        const controller = start(item, app);
-        await waitForStream(controller);
-        emitStart(controller);
-        return controller;
-    }
+    const start = (item: DemoItemReference) => startVideo(services, item);
+    const play = (item: DemoItemReference, app = services) => playVideo(app, item);
 
     async function stopWhileOffline(item: DemoItemReference): Promise<void> {
         const controller = await play(item);
@@ -56,15 +37,30 @@ async function setUp(kind: ServerKind, options: TestAppOptions = {}) {
         await controller.stop();
     }
 
-    async function restart(): Promise<AppServices> {
+    async function restart(): Promise<SignedInApp> {
         await services.flushState();
         services.dispose();
-        return startTestServices(appOptions);
+        const restarted = await startTestServices({
+            ...options,
+            platform,
+            plexUrls: server.plexUrls,
+        });
+        return { ...restarted, platform, server, serverId };
     }
 
-    const getState = (item: DemoItemReference) =>
+    const getItemState = (item: DemoItemReference) =>
         user.getItemState(findDemoItem(server.library, item));
-    return { server, services, serverId, user, start, play, stopWhileOffline, restart, getState };
+    return {
+        server,
+        services,
+        serverId,
+        user,
+        start,
+        play,
+        stopWhileOffline,
+        restart,
+        getItemState,
+    };
 }
 
 function getPendingEntries({ store }: AppServices): unknown[] {
@@ -73,7 +69,7 @@ function getPendingEntries({ store }: AppServices): unknown[] {
 
 describe.each(SERVER_KINDS)('%s', kind => {
     it('stops every transcode after a fallback, a track change and the exit', async () => {
-        const { server, play } = await setUp(kind);
+        const { server, play } = await setUpPlayback(kind);
         const controller = await play(DEMO_ITEMS.multiTrackEpisode);
         controller.playerEvents.onError();
         await waitForStream(controller);
@@ -90,7 +86,7 @@ describe.each(SERVER_KINDS)('%s', kind => {
     });
 
     it('converts only the audio and the container of a TrueHD MKV', async () => {
-        const { play } = await setUp(kind);
+        const { play } = await setUpPlayback(kind);
 
         const controller = await play(DEMO_ITEMS.mkvMovie);
 
@@ -98,7 +94,7 @@ describe.each(SERVER_KINDS)('%s', kind => {
     });
 
     it('keeps the track choice of a show across a restart', async () => {
-        const { play, restart } = await setUp(kind);
+        const { play, restart } = await setUpPlayback(kind);
         const first = await play(DEMO_ITEMS.multiTrackEpisode);
         const { subtitleTracks } = first.session.getValue().selection!.version;
         first.selectSubtitleTrack(subtitleTracks.find(track => track.language === 'spa')!);
@@ -110,27 +106,29 @@ describe.each(SERVER_KINDS)('%s', kind => {
     });
 
     it('sends a failed report on reconnect', async () => {
-        const { server, services, serverId, stopWhileOffline, getState } = await setUp(kind);
+        const { server, services, serverId, stopWhileOffline, getItemState } =
+            await setUpPlayback(kind);
         await stopWhileOffline(MOVIE);
 
         server.setFault(null);
         await services.store.dispatch(reconnectServer(serverId));
 
-        await waitUntil(() => expect(getState(MOVIE).positionMs).toBe(400_000));
+        await waitUntil(() => expect(getItemState(MOVIE).positionMs).toBe(400_000));
     });
 
     it('sends a failed report after a restart', async () => {
-        const { server, stopWhileOffline, restart, getState } = await setUp(kind);
+        const { server, stopWhileOffline, restart, getItemState } = await setUpPlayback(kind);
         await stopWhileOffline(MOVIE);
 
         await restart();
         server.setFault(null);
 
-        await waitUntil(() => expect(getState(MOVIE).positionMs).toBe(400_000));
+        await waitUntil(() => expect(getItemState(MOVIE).positionMs).toBe(400_000));
     });
 
     it('does not overwrite newer progress from another device', async () => {
-        const { server, services, user, stopWhileOffline, getState } = await setUp(kind);
+        const { server, services, user, stopWhileOffline, getItemState } =
+            await setUpPlayback(kind);
         await stopWhileOffline(MOVIE);
         const progress = { positionMs: 100_000, lastPlayedAt: Date.now() + 60_000 };
         user.setItemState(findDemoItem(server.library, MOVIE), progress);
@@ -138,11 +136,11 @@ describe.each(SERVER_KINDS)('%s', kind => {
         server.setFault(null);
 
         await waitUntil(() => expect(getPendingEntries(services)).toEqual([]));
-        expect(getState(MOVIE).positionMs).toBe(100_000);
+        expect(getItemState(MOVIE).positionMs).toBe(100_000);
     });
 
     it("deletes an episode's failed report when its show is marked unwatched", async () => {
-        const { server, services, serverId, play } = await setUp(kind);
+        const { server, services, serverId, play } = await setUpPlayback(kind);
         const controller = await play(DEMO_ITEMS.inProgressEpisode);
         server.setFault({ type: 'status', status: 500 });
         await controller.stop();
@@ -162,7 +160,7 @@ describe('an MP4 with HEVC tagged hvc1, on an iPhone', () => {
         ['plays directly from Jellyfin', 'jellyfin', 'direct'],
         ['is remuxed by Plex, which does not report the tag', 'plex', 'remux'],
     ] as const)('%s', async (_name, kind, expectedMode) => {
-        const { play } = await setUp(kind, {
+        const { play } = await setUpPlayback(kind, {
             platform: createFakePlatform(DEVICE_PROFILES.iphone13),
         });
 
@@ -176,7 +174,9 @@ describe('Dolby Vision 5 on a device without it', () => {
     const capabilities = { ...DEVICE_PROFILES.iphone13, hdrFormats: [] };
 
     it('is transcoded by Jellyfin', async () => {
-        const { play } = await setUp('jellyfin', { platform: createFakePlatform(capabilities) });
+        const { play } = await setUpPlayback('jellyfin', {
+            platform: createFakePlatform(capabilities),
+        });
 
         const controller = await play(DEMO_ITEMS.dolbyVisionMovie);
 
@@ -187,7 +187,9 @@ describe('Dolby Vision 5 on a device without it', () => {
     });
 
     it('is refused by Plex', async () => {
-        const { start } = await setUp('plex', { platform: createFakePlatform(capabilities) });
+        const { start } = await setUpPlayback('plex', {
+            platform: createFakePlatform(capabilities),
+        });
 
         const controller = start(DEMO_ITEMS.dolbyVisionMovie);
 

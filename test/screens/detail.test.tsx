@@ -4,15 +4,11 @@ import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem, getShowEpisodes } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { findVideoProps } from '../fakes/fakeViews';
-import { press, renderSignedInApp } from '../support/renderApp';
+import { findButton, press, renderSignedInApp } from '../support/renderApp';
 import { SERVER_KINDS } from '../support/startTestServer';
 
 const SHOW_CARD = /^Motel Andromeda, \d/;
 const EPISODE_CARD = /^Motel Andromeda, S1 · E3/;
-
-function findButton(name: string | RegExp) {
-    return screen.findByRole('button', { name });
-}
 
 function getCardName({ title }: { title: string }): RegExp {
     return new RegExp(`^${title}, \\d{4}`);

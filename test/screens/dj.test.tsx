@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { createMusicLibrary } from '../fixtures/createMusicLibrary';
 import { DJ_FAILURE_MESSAGE, openDj, renderAppWithDj, submitPrompt } from '../steps/dj';
-import { press } from '../support/renderApp';
+import { press, pressTwice } from '../support/renderApp';
 import { SERVER_KINDS } from '../support/startTestServer';
 
 /** Small enough to render quickly. The titles are "Jazz 1" to "Jazz 12". */
@@ -134,10 +134,8 @@ describe('the preview', () => {
             await submitPrompt();
             await press('Save to server');
             fireEvent.changeText(await screen.findByDisplayValue('Rainy Sunday'), 'Kitchen & Co.');
-            const saveButton = screen.getByRole('button', { name: 'Save' });
 
-            fireEvent.press(saveButton);
-            fireEvent.press(saveButton);
+            await pressTwice('Save');
 
             await screen.findByText(/^Saved to /);
             const tracks = relay.bodies[0]?.tracks.slice(0, 5).map(({ title }) => ({ title }));

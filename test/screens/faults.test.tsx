@@ -6,7 +6,7 @@ import { findDemoItem } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { findCard } from '../steps/browse';
 import { loadVideo } from '../fakes/fakeViews';
-import { press, renderSignedInApp } from '../support/renderApp';
+import { press, pressTwice, renderSignedInApp } from '../support/renderApp';
 import { SERVER_KINDS } from '../support/startTestServer';
 import { playItem } from '../steps/video';
 
@@ -52,10 +52,8 @@ it.each([
 it('opens one stream after a double tap on Play', async () => {
     const { server } = await renderSignedInApp('jellyfin');
     fireEvent.press(await findCard(DEMO_ITEMS.hevcMovie.title));
-    const playButton = await screen.findByRole('button', { name: 'Play', disabled: false });
 
-    fireEvent.press(playButton);
-    fireEvent.press(playButton);
+    await pressTwice('Play');
 
     await loadVideo();
     expect(server.requests.filter(({ path }) => path.endsWith('/PlaybackInfo'))).toHaveLength(1);

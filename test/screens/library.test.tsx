@@ -35,7 +35,7 @@ async function applyOption(name: string, role: string): Promise<void> {
     await press(/^Show /);
 }
 
-async function pickLibrary(currentTitle: string, title: string): Promise<void> {
+async function selectLibrary(currentTitle: string, title: string): Promise<void> {
     await press(currentTitle);
     await press(new RegExp(`^${title}`), 'radio');
 }
@@ -75,7 +75,7 @@ describe('Library', () => {
     it('shows a mixed library', async () => {
         await openLibrary('jellyfin');
 
-        await pickLibrary('Movies', 'Family');
+        await selectLibrary('Movies', 'Family');
 
         expect(await findCard('Lake Weekend')).toBeOnTheScreen();
     });
@@ -86,6 +86,7 @@ describe('Library', () => {
         await press('Recently Added in Shows');
 
         expect(await screen.findByText('6 shows')).toBeOnTheScreen();
+        expect(screen.getByRole('heading', { name: 'Shows' })).toBeOnTheScreen();
     });
 
     it('marks a watched movie', async () => {
@@ -264,7 +265,7 @@ describe('Music', () => {
         library.sections.push({ id: 3, title: 'Soundtracks', type: 'music', items: [] });
         await openMusic('plex', { library });
 
-        await pickLibrary('Music', 'Soundtracks');
+        await selectLibrary('Music', 'Soundtracks');
 
         expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
     });

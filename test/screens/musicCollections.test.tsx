@@ -4,7 +4,7 @@ import { DEMO_ITEMS, PLAYLIST_TITLES } from '../../dev/demo-library/demoItems';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { getDataRequests } from '../steps/browse';
 import { findNowPlaying, openAlbum, openPlaylist, waitUntilLoaded } from '../steps/music';
-import { press, renderSignedInApp } from '../support/renderApp';
+import { press, pressTwice, renderSignedInApp } from '../support/renderApp';
 import { SERVER_KINDS, type TestServer } from '../support/startTestServer';
 
 const ALBUM_TITLE = DEMO_ITEMS.hiResAlbum.title;
@@ -82,13 +82,11 @@ describe('Artist', () => {
 });
 
 describe('Playlist', () => {
-    it('is created once after a double tap, with a tidied name', async () => {
+    it('is created once after a double tap, with a normalized name', async () => {
         const { server } = await renderSignedInApp('plex');
         await startNewPlaylist('  Rock &  Roll? ');
 
-        const createButton = screen.getByRole('button', { name: 'Create' });
-        fireEvent.press(createButton);
-        fireEvent.press(createButton);
+        await pressTwice('Create');
 
         await screen.findByText('Added to “Rock & Roll?”');
         const { playlists } = server.getUser(TEST_LOGINS.withProgress);

@@ -8,7 +8,7 @@ import { loadVideo, playVideoTo } from '../fakes/fakeViews';
 import { fillJellyfinForm } from '../steps/jellyfinSignIn';
 import { openAlbum, waitUntilLoaded } from '../steps/music';
 import { approveInBrowser, openAddPlex } from '../steps/plexSignIn';
-import { press, renderApp } from '../support/renderApp';
+import { press, renderApp, type RenderedApp } from '../support/renderApp';
 import { SERVER_KINDS, startTestJellyfin, startTestPlex } from '../support/startTestServer';
 
 const LOGIN = TEST_LOGINS.withProgress;
@@ -48,7 +48,7 @@ async function exerciseApp(kind: ServerKind) {
     return app;
 }
 
-function dumpData({ platform, services }): string {
+function serializeStoredData({ platform, services }: RenderedApp): string {
     return JSON.stringify([[...platform.keyValueStorage.rows], services.store.getState()]);
 }
 
@@ -56,9 +56,11 @@ describe.each(SERVER_KINDS)('after a full use of the app on %s', kind => {
     it('no token or password is in key-value storage or the Redux state', async () => {
         const app = await exerciseApp(kind);
         const [keychainEntry] = app.platform.tokenStorage.tokens.values();
-        const tokens = Object.values(JSON.parse(keychainEntry)).filter(token => token !== null);
+        const tokens = Object.values<string | null>(JSON.parse(keychainEntry!)).filter(
+            token => token !== null,
+        );
 
-        const data = dumpData(app);
+        const data = serializeStoredData(app);
 
         expect(data).toContain(DEMO_ITEMS.hiResAlbum.title);
         expect([...tokens, LOGIN.password].filter(secret => data.includes(secret))).toEqual([]);
@@ -66,7 +68,7 @@ describe.each(SERVER_KINDS)('after a full use of the app on %s', kind => {
 
     it('removing the server leaves none of its data in storage', async () => {
         const { platform, services } = await exerciseApp(kind);
-        const serverId = selectActiveServerId(services.store.getState());
+        const serverId = selectActiveServerId(services.store.getState())!;
 
         await act(() => services.store.dispatch(removeServer(serverId)));
 

@@ -1,20 +1,13 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/screens/App';
-import { createFakePlatform } from '../fakes/createFakePlatform';
 import { press, renderSignedInApp } from '../support/renderApp';
-import { startTestJellyfin } from '../support/startTestServer';
+import { startSignedIn } from '../support/startSignedIn';
 import { startTestServices } from '../support/startTestServices';
 
 describe('a failed storage read at launch', () => {
     async function launchWithFailedRead() {
-        const server = await startTestJellyfin();
-        const platform = createFakePlatform();
-        const services = await startTestServices({
-            platform,
-            signIns: [server.createSignInResult()],
-        });
-        await services.flushState();
-        services.dispose();
+        const { platform, dispose } = await startSignedIn('jellyfin');
+        dispose();
         jest.spyOn(platform.keyValueStorage, 'getItem').mockRejectedValueOnce(
             new Error('I/O error'),
         );

@@ -74,3 +74,16 @@ export async function renderSignedInApp(
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
     fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
+
+export function findButton(name: string | RegExp): ReturnType<typeof screen.findByRole> {
+    return screen.findByRole('button', { name });
+}
+
+/** A double tap: the second press arrives before the first one has rendered. */
+export async function pressTwice(name: string): Promise<void> {
+    const button = await screen.findByRole('button', { name, disabled: false });
+    act(() => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+}

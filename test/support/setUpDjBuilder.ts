@@ -2,14 +2,13 @@ import type { Timeouts } from '@/AppConfig';
 import type { ServerKind } from '@/domain/server';
 import { djConsentGiven, selectDjEntry, type DjEntry } from '@/store/dj';
 import { createDjBuilder, type DjBuilder } from '@/store/dj/createDjBuilder';
-import { selectActiveServerId } from '@/store/servers';
 import type { AppServices } from '@/store/startAppServices';
 import type { DemoLibrary } from '../../dev/demo-library/model';
 import type { FakeDjRelay } from '../../dev/fake-servers/dj-relay/startFakeDjRelay';
-import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import type { FakePlatform } from '../fakes/createFakePlatform';
+import { signInToServer } from './startSignedIn';
 import { startTestDjRelay } from './startTestDjRelay';
 import { startTestServer, type TestServer } from './startTestServer';
-import { startTestServices } from './startTestServices';
 
 interface DjOptions {
     kind?: ServerKind;
@@ -37,16 +36,8 @@ export async function setUpDjBuilder({
 }: DjOptions = {}): Promise<DjTestContext> {
     const server = await startTestServer(kind, { library });
     const relay = await startTestDjRelay();
-    const platform = createFakePlatform();
-    const services = await startTestServices({
-        platform,
-        signIns: [server.createSignInResult()],
-        plexUrls: server.plexUrls,
-        djRelayUrl: relay.url,
-        timeouts,
-    });
-    const { store } = services;
-    const serverId = selectActiveServerId(store.getState()) ?? '';
+    const services = await signInToServer(server, { djRelayUrl: relay.url, timeouts });
+    const { store, serverId, platform } = services;
     if (hasConsent) {
         store.dispatch(djConsentGiven({ serverId, consentedAt: Date.now() }));
     }

@@ -8,7 +8,7 @@ import type { DemoItemReference } from '../../dev/demo-library/items';
 import { addCleanup } from './cleanup';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
 import { startTestServer, type TestServer } from './startTestServer';
-import { startTestServices } from './startTestServices';
+import { startTestServices, type TestAppOptions } from './startTestServices';
 import { emitStart } from './videoEvents';
 import { waitUntil } from './waitUntil';
 
@@ -18,10 +18,13 @@ export interface SignedInApp extends AppServices {
     serverId: string;
 }
 
-export async function startSignedIn(kind: ServerKind): Promise<SignedInApp> {
-    const server = await startTestServer(kind);
-    const platform = createFakePlatform();
+/** The app's services without screens, signed in to `server`. */
+export async function signInToServer(
+    server: TestServer,
+    { platform = createFakePlatform(), ...options }: TestAppOptions = {},
+): Promise<SignedInApp> {
     const services = await startTestServices({
+        ...options,
         platform,
         plexUrls: server.plexUrls,
         signIns: [server.createSignInResult()],
@@ -31,16 +34,32 @@ export async function startSignedIn(kind: ServerKind): Promise<SignedInApp> {
     return { ...services, platform, server, serverId };
 }
 
-export async function playVideo(
-    app: SignedInApp,
-    item: DemoItemReference,
-): Promise<VideoController> {
+export async function startSignedIn(
+    kind: ServerKind,
+    options?: TestAppOptions,
+): Promise<SignedInApp> {
+    return signInToServer(await startTestServer(kind), options);
+}
+
+export function startVideo(app: SignedInApp, item: DemoItemReference): VideoController {
     const controller = connectVideoController(app, app.serverId, {
         itemId: app.server.getItemId(item),
     });
     addCleanup(controller.stop);
     controller.start();
-    await waitUntil(() => expect(controller.session.getValue().state).toBe('loading'));
+    return controller;
+}
+
+export function waitForStream(controller: VideoController): Promise<void> {
+    return waitUntil(() => expect(controller.session.getValue().state).toBe('loading'));
+}
+
+export async function playVideo(
+    app: SignedInApp,
+    item: DemoItemReference,
+): Promise<VideoController> {
+    const controller = startVideo(app, item);
+    await waitForStream(controller);
     emitStart(controller);
     return controller;
 }

@@ -87,7 +87,7 @@ describe.each([
     });
 });
 
-describe('a carelessly written SRT file', () => {
+describe('a nonconforming SRT file', () => {
     it.each<[string, string]>([
         ['no blank lines', SRT.replaceAll('\n\n', '\n')],
         ['a blank line after every line', SRT.replaceAll('\n', '\n\n')],
@@ -174,7 +174,7 @@ describe('createCueLookup', () => {
 });
 
 describe('any input', () => {
-    const SETTINGS = { seed: 7, numRuns: 300 };
+    const PROPERTY_OPTIONS = { seed: 7, numRuns: 300 };
 
     it('gives only cues with text and a positive duration', () => {
         const fragments = fc.constantFrom(
@@ -194,7 +194,7 @@ describe('any input', () => {
 
                 expect(invalidCues).toEqual([]);
             }),
-            SETTINGS,
+            PROPERTY_OPTIONS,
         );
     });
 
@@ -222,7 +222,7 @@ describe('any input', () => {
                     taggedWords.map(([, word]) => word).join(' '),
                 ]);
             }),
-            SETTINGS,
+            PROPERTY_OPTIONS,
         );
     });
 });

@@ -28,7 +28,7 @@ function rejectRequests(
     kind: MediaServerErrorKind,
 ): () => void {
     const error = new MediaServerError(kind, `The request failed as ${kind}`);
-    const mocks: jest.MockInstance<Promise<unknown>, never>[] = [
+    const mocks: jest.SpyInstance[] = [
         server.openVideoStream,
         progressClient.getProgress,
         progressClient.sendReport,
@@ -122,7 +122,7 @@ describe('fallback', () => {
 });
 
 describe('a refusal', () => {
-    async function refuse(kind: MediaServerErrorKind): Promise<VideoTestContext> {
+    async function startRefusedPlayback(kind: MediaServerErrorKind): Promise<VideoTestContext> {
         const versions = [createMediaVersion(), createMediaVersion({ id: 'version-2' })];
         const context = setUpVideoController({ versions });
         context.server.openVideoStream.mockRejectedValueOnce(new MediaServerError(kind, 'Refused'));
@@ -135,13 +135,13 @@ describe('a refusal', () => {
         ['dolbyVisionRefused', 'version-2'],
         ['remotePlaybackNotEntitled', undefined],
     ] as const)('as %s offers the version %s', async (kind, expectedId) => {
-        const { getSession } = await refuse(kind);
+        const { getSession } = await startRefusedPlayback(kind);
 
         expect(findAlternativeVersion(getSession(), createConditions())?.id).toBe(expectedId);
     });
 
     it('is retried with a fresh detail', async () => {
-        const { controller, fetchDetail, getSession } = await refuse('notFound');
+        const { controller, fetchDetail, getSession } = await startRefusedPlayback('notFound');
 
         controller.retry();
         await flushTasks();
@@ -192,17 +192,17 @@ describe('a lost connection', () => {
 
     it('moves to the URL that the server now has', async () => {
         const context = await playVideo();
-        context.server.baseUrl = 'fake://away';
+        context.server.baseUrl = 'fake://remote';
 
         await emitError(context);
 
         expect(context.getSession().stream).toMatchObject({
             decision: { mode: 'direct' },
-            source: { uri: 'fake://away/session-2' },
+            source: { uri: 'fake://remote/session-2' },
         });
     });
 
-    it('gives up after the timeout, with the position persisted', async () => {
+    it('fails after the timeout, with the position persisted', async () => {
         const context = await playVideo();
         emitProgress(context.controller, 242_000);
         rejectRequests(context, 'unreachable');

@@ -20,45 +20,45 @@ function renderSearch() {
     const client: SearchClient = {
         findItems(_text, signal) {
             const resolvers: PendingSearch['resolvers'] = new Map();
-            const defer = (group: SearchGroup) =>
+            const deferResponse = (group: SearchGroup) =>
                 new Promise<MediaItem[]>(resolve => resolvers.set(group, resolve));
             searches.push({ signal, resolvers });
             return {
-                movie: defer('movie'),
-                show: defer('show'),
-                episode: defer('episode'),
-                artist: defer('artist'),
-                album: defer('album'),
-                track: defer('track'),
+                movie: deferResponse('movie'),
+                show: deferResponse('show'),
+                episode: deferResponse('episode'),
+                artist: deferResponse('artist'),
+                album: deferResponse('album'),
+                track: deferResponse('track'),
             };
         },
     };
-    const respond = (
+    const sendResponse = (
         searchIndex: number,
         group: SearchGroup,
         createResponse: () => GroupResponse,
     ) => act(async () => searches[searchIndex]!.resolvers.get(group)!(createResponse()));
     return {
         searches,
-        respond,
+        sendResponse,
         ...renderHook((text: string) => useServerSearch(client, text), { initialProps: 'old' }),
     };
 }
 
 it('shows a group while the others are pending', async () => {
-    const { result, respond } = renderSearch();
+    const { result, sendResponse } = renderSearch();
 
-    await respond(0, 'movie', () => OLD_MOVIES);
+    await sendResponse(0, 'movie', () => OLD_MOVIES);
 
     expect(result.current.itemsByGroup.get('movie')).toEqual(OLD_MOVIES);
     expect(result.current.isLoading).toBe(true);
 });
 
 it('stops loading when every group has settled', async () => {
-    const { result, respond } = renderSearch();
+    const { result, sendResponse } = renderSearch();
 
     for (const group of SEARCH_GROUPS) {
-        await respond(0, group, () => []);
+        await sendResponse(0, group, () => []);
     }
 
     expect(result.current.isLoading).toBe(false);
@@ -73,20 +73,20 @@ it('cancels a superseded search', () => {
 });
 
 it('ignores a superseded response that arrives last', async () => {
-    const { result, rerender, respond } = renderSearch();
+    const { result, rerender, sendResponse } = renderSearch();
     rerender('new');
 
-    await respond(1, 'movie', () => NEW_MOVIES);
-    await respond(0, 'movie', () => OLD_MOVIES);
+    await sendResponse(1, 'movie', () => NEW_MOVIES);
+    await sendResponse(0, 'movie', () => OLD_MOVIES);
 
     expect(result.current.itemsByGroup.get('movie')).toEqual(NEW_MOVIES);
 });
 
 it('keeps the other groups when one fails', async () => {
-    const { result, respond } = renderSearch();
+    const { result, sendResponse } = renderSearch();
 
-    await respond(0, 'movie', () => OLD_MOVIES);
-    await respond(0, 'track', () =>
+    await sendResponse(0, 'movie', () => OLD_MOVIES);
+    await sendResponse(0, 'track', () =>
         Promise.reject(new MediaServerError('serverError', 'Status 500')),
     );
 

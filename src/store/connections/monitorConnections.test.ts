@@ -1,22 +1,17 @@
-import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import type { ServerStatus } from '@/domain/server';
+import { signInToServer } from '../../../test/support/startSignedIn';
 import {
     SERVER_KINDS,
     startTestPlex,
     startTestServer,
+    type TestServer,
 } from '../../../test/support/startTestServer';
-import { startTestServices } from '../../../test/support/startTestServices';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { selectActiveServer } from '../servers';
 import { selectConnectionType } from './index';
 
-async function connectTo(server) {
-    const platform = createFakePlatform();
-    const { store, clients } = await startTestServices({
-        platform,
-        signIns: [server.createSignInResult()],
-        plexUrls: server.plexUrls,
-    });
-    const serverId = selectActiveServer(store.getState()).id;
+async function connectTo(server: TestServer) {
+    const { store, clients, platform, serverId } = await signInToServer(server);
     const { library } = clients.getClient(serverId);
     await library.getLibraries();
     server.clearRequests();
@@ -24,8 +19,8 @@ async function connectTo(server) {
         platform,
         library,
         getConnectionType: () => selectConnectionType(store.getState(), serverId),
-        waitForStatus: status =>
-            waitUntil(() => expect(selectActiveServer(store.getState()).status).toBe(status)),
+        waitForStatus: (status: ServerStatus) =>
+            waitUntil(() => expect(selectActiveServer(store.getState())?.status).toBe(status)),
     };
 }
 
@@ -75,7 +70,9 @@ describe.each(SERVER_KINDS)('the connection to %s', kind => {
         platform.appLifecycle.setStatus('active');
         await library.getLibraries();
 
-        expect(server.requests[0].path).toBe(kind === 'plex' ? '/identity' : '/System/Info/Public');
+        expect(server.requests[0]?.path).toBe(
+            kind === 'plex' ? '/identity' : '/System/Info/Public',
+        );
     });
 
     it('sends a revoked token at most twice', async () => {

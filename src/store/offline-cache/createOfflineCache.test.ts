@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../../test/fakes/createMemoryStorage';
-import { createOfflineCache } from './createOfflineCache';
+import { createOfflineCache, type ResponseKey } from './createOfflineCache';
 
-function createKey(itemId, serverId = 'server-1') {
+function createKey(itemId: string, serverId = 'server-1'): ResponseKey {
     return { serverId, queryName: 'detail', argumentsJson: JSON.stringify({ itemId }) };
 }
 

@@ -1,13 +1,15 @@
+import type { ServerAddress } from '@/domain/server';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
 import { startTestJellyfin } from '../../../test/support/startTestServer';
 import { startTestServices } from '../../../test/support/startTestServices';
 import { waitUntil } from '../../../test/support/waitUntil';
+import type { ResponseKey } from '../offline-cache/createOfflineCache';
 import { selectActiveServer, selectServers } from './index';
 import { editServerAddresses, removeServer, saveSignIn } from './thunks';
 
 /** Two users of one server; the second is active. */
-async function startHousehold() {
+async function startWithTwoUsers() {
     const server = await startTestJellyfin();
     const platform = createFakePlatform();
     const signIns = [TEST_LOGINS.withProgress, TEST_LOGINS.withoutProgress].map(
@@ -15,22 +17,22 @@ async function startHousehold() {
     );
     const services = await startTestServices({ platform, signIns });
     const [first, second] = selectServers(services.store.getState());
-    return { ...services, server, platform, first, second };
+    return { ...services, server, platform, first: first!, second: second! };
 }
 
-function createResponseKey({ id }) {
+function createResponseKey({ id }: { id: string }): ResponseKey {
     return { serverId: id, queryName: 'detail', argumentsJson: '"1"' };
 }
 
 describe('saveSignIn', () => {
     it('saves two users of one server as two servers with their own tokens', async () => {
-        const { platform, first, second } = await startHousehold();
+        const { platform, first, second } = await startWithTwoUsers();
 
         expect([...platform.tokenStorage.tokens.keys()]).toEqual([first.tokenRef, second.tokenRef]);
     });
 
     it('keeps the record of a user who signs in again', async () => {
-        const { store, server, first, second } = await startHousehold();
+        const { store, server, first, second } = await startWithTwoUsers();
 
         await store.dispatch(saveSignIn(server.createSignInResult(TEST_LOGINS.withProgress)));
 
@@ -38,13 +40,16 @@ describe('saveSignIn', () => {
     });
 
     it('keeps the other address of a user who signs in again', async () => {
-        const { store, server, first } = await startHousehold();
-        const addresses = [...first.addresses, { url: `${server.url}/remote`, type: 'remote' }];
+        const { store, server, first } = await startWithTwoUsers();
+        const addresses: ServerAddress[] = [
+            ...first.addresses,
+            { url: `${server.url}/remote`, type: 'remote' },
+        ];
         await store.dispatch(editServerAddresses(first.id, addresses));
 
         await store.dispatch(saveSignIn(server.createSignInResult(TEST_LOGINS.withProgress)));
 
-        expect(selectActiveServer(store.getState()).addresses).toEqual(addresses);
+        expect(selectActiveServer(store.getState())?.addresses).toEqual(addresses);
     });
 
     it('saves no server when the keychain write fails', async () => {
@@ -62,7 +67,7 @@ describe('saveSignIn', () => {
 
 describe('removeServer', () => {
     it('signs out of Jellyfin', async () => {
-        const { store, server, first } = await startHousehold();
+        const { store, server, first } = await startWithTwoUsers();
 
         await store.dispatch(removeServer(first.id));
 
@@ -70,7 +75,7 @@ describe('removeServer', () => {
     });
 
     it('deletes only its own token, even when the server is unreachable', async () => {
-        const { store, server, platform, first, second } = await startHousehold();
+        const { store, server, platform, first, second } = await startWithTwoUsers();
         await server.close();
 
         await store.dispatch(removeServer(first.id));
@@ -79,7 +84,7 @@ describe('removeServer', () => {
     });
 
     it('deletes only its own cached responses', async () => {
-        const { store, offlineCache, first, second } = await startHousehold();
+        const { store, offlineCache, first, second } = await startWithTwoUsers();
         await offlineCache.writeResponse(createResponseKey(first), 'first');
         await offlineCache.writeResponse(createResponseKey(second), 'second');
 
@@ -90,7 +95,7 @@ describe('removeServer', () => {
     });
 
     it('clears the artwork cache', async () => {
-        const { store, platform, first } = await startHousehold();
+        const { store, platform, first } = await startWithTwoUsers();
 
         await store.dispatch(removeServer(first.id));
 
@@ -98,15 +103,15 @@ describe('removeServer', () => {
     });
 
     it('activates another server in place of the active one', async () => {
-        const { store, first, second } = await startHousehold();
+        const { store, first, second } = await startWithTwoUsers();
 
         await store.dispatch(removeServer(second.id));
 
-        expect(selectActiveServer(store.getState()).id).toBe(first.id);
+        expect(selectActiveServer(store.getState())?.id).toBe(first.id);
     });
 
     it('does not activate a PIN-protected user', async () => {
-        const { store, server, second } = await startHousehold();
+        const { store, server, second } = await startWithTwoUsers();
         const signIn = server.createSignInResult(TEST_LOGINS.withProgress);
         await store.dispatch(
             saveSignIn({ ...signIn, server: { ...signIn.server, isPinProtected: true } }),
@@ -121,7 +126,7 @@ describe('removeServer', () => {
 
 describe('deleteOrphanedData', () => {
     it('deletes a token of an earlier install or an interrupted sign-in at launch', async () => {
-        const { platform, flushState, first, second } = await startHousehold();
+        const { platform, flushState, first, second } = await startWithTwoUsers();
         await flushState();
         platform.tokenStorage.tokens.set('orphan', 'token');
 
@@ -136,7 +141,7 @@ describe('deleteOrphanedData', () => {
     });
 
     it('deletes the cached responses of an interrupted removal at launch', async () => {
-        const { platform, offlineCache, flushState } = await startHousehold();
+        const { platform, offlineCache, flushState } = await startWithTwoUsers();
         await flushState();
         await offlineCache.writeResponse(createResponseKey({ id: 'removed' }), 'orphan');
 

@@ -8,7 +8,7 @@ import {
 } from './pageWindow';
 
 const ITEM_INDEXES = fc.nat(50_000);
-const SEEDED = { seed: 5 };
+const PROPERTY_OPTIONS = { seed: 5 };
 
 function createPage(pageIndex: number, items: string[]): LoadedPage<string> {
     return { pageIndex, page: { items, totalCount: 200 } };
@@ -35,7 +35,7 @@ describe('getPageWindow', () => {
                 const pageWindow = getPageWindow({ firstIndex, lastIndex: firstIndex + 14 });
                 expect(pageWindow.lastIndex - pageWindow.firstIndex).toBeLessThan(2);
             }),
-            SEEDED,
+            PROPERTY_OPTIONS,
         );
     });
 
@@ -48,7 +48,7 @@ describe('getPageWindow', () => {
                 );
                 expect(pageIndexes).toContain(Math.floor((firstIndex + offset) / 50));
             }),
-            SEEDED,
+            PROPERTY_OPTIONS,
         );
     });
 });
