@@ -1,9 +1,9 @@
 // Writes the list behind Settings → Open-source licenses: the app's dependencies, theirs, and Inter.
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_ROOT } from './runReactNativeCli';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '..');
-const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/assets/licenses.generated.json');
+const OUTPUT_PATH = path.join(PROJECT_ROOT, 'src/assets/licenses.generated.json');
 
 /** The dependencies of these packages are build tools or Node code, and are not in the app. */
 const LEAF_PACKAGES = ['react-native', 'react-native-worklets', 'axios', 'node-webvtt'];
@@ -34,7 +34,7 @@ function readLicenseText(filePath: string): string {
 
 function collectLicenses(parentDirectory: string, licenses: Map<string, License>): void {
     for (const name of Object.keys(readManifest(parentDirectory).dependencies ?? {})) {
-        const directory = [parentDirectory, ROOT_DIRECTORY]
+        const directory = [parentDirectory, PROJECT_ROOT]
             .map(base => path.join(base, 'node_modules', name))
             .find(existsSync);
         if (directory === undefined || licenses.has(name) || name.startsWith('@types/')) {
@@ -54,11 +54,11 @@ function collectLicenses(parentDirectory: string, licenses: Map<string, License>
     }
 }
 
-const fontLicenseText = readLicenseText(path.join(ROOT_DIRECTORY, 'src/assets/fonts/OFL.txt'));
+const fontLicenseText = readLicenseText(path.join(PROJECT_ROOT, 'src/assets/fonts/OFL.txt'));
 const licenses = new Map([
     ['Inter', { name: 'Inter', licenseId: 'OFL-1.1', text: fontLicenseText }],
 ]);
-collectLicenses(ROOT_DIRECTORY, licenses);
+collectLicenses(PROJECT_ROOT, licenses);
 
 const sortedLicenses = [...licenses.values()].sort((first, second) =>
     first.name.localeCompare(second.name, 'en'),

@@ -1,8 +1,4 @@
-import {
-    getErrorKind,
-    MediaServerError,
-    type MediaServerErrorKind,
-} from '@/media-servers/MediaServerError';
+import { getErrorKind, type MediaServerErrorKind } from '@/media-servers/MediaServerError';
 
 type DjErrorKind =
     'noInternet' | 'dailyLimit' | 'libraryTooSmall' | 'timeout' | 'refused' | 'tooFewResults';
@@ -24,11 +20,4 @@ export function getDjFailure(error: unknown): DjFailure {
     return error instanceof DjError
         ? { kind: error.kind }
         : { kind: 'mediaServer', errorKind: getErrorKind(error) };
-}
-
-/** Stops a build between requests, of which not all take a signal. */
-export function assertNotCancelled(signal: AbortSignal): void {
-    if (signal.aborted) {
-        throw new MediaServerError('cancelled', 'The AI DJ build was cancelled');
-    }
 }

@@ -1,7 +1,8 @@
 import type { Track } from '@/domain/items';
 import type { MediaServerClient } from '@/media-servers/MediaServerClient';
+import { throwIfCancelled } from '@/media-servers/MediaServerError';
 import { createRelayRequest } from './createRelayRequest';
-import { assertNotCancelled, DjError } from './DjError';
+import { DjError } from './DjError';
 import { MIN_RESULT_TRACK_COUNT, type DjRequest } from './DjRequest';
 import { requestTrackIds, type RelayOptions } from './requestTrackIds';
 import { sampleTracks } from './sampleTracks';
@@ -18,7 +19,7 @@ export async function buildPlaylist(
     { client, onSampled, ...relayOptions }: BuildOptions,
 ): Promise<Track[]> {
     const sample = await sampleTracks(client, request.prompt, relayOptions.signal);
-    assertNotCancelled(relayOptions.signal);
+    throwIfCancelled(relayOptions.signal);
     if (sample.length < MIN_RESULT_TRACK_COUNT) {
         throw new DjError('libraryTooSmall', `The music libraries hold ${sample.length} tracks`);
     }

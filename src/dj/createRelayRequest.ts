@@ -1,7 +1,7 @@
 import type { Track } from '@/domain/items';
 import type { DjRequest } from './DjRequest';
 import { RELAY_LIMITS, type RelayRequest, type TrackSummary } from './relayApi';
-import { normalizeText } from './text';
+import { truncateText } from './truncateText';
 
 /** The relay requires a title. Only the model reads this one. */
 const MISSING_TITLE = 'Untitled';
@@ -18,7 +18,7 @@ export interface PreparedRequest {
 }
 
 function formatField(text: string | null): string | undefined {
-    return normalizeText(text ?? '', RELAY_LIMITS.maxTextLength) || undefined;
+    return truncateText(text ?? '', RELAY_LIMITS.maxTextLength) || undefined;
 }
 
 function isYearValid(year: number | null): year is number {

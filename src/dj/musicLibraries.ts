@@ -1,4 +1,4 @@
-import type { Library, ListQuery } from '@/domain/library';
+import { createDefaultListQuery, type Library } from '@/domain/library';
 import type { MediaServerClient } from '@/media-servers/MediaServerClient';
 
 const ARTIST_PAGE_SIZE = 1_000;
@@ -8,21 +8,10 @@ export interface CountedLibrary extends Library {
     trackCount: number;
 }
 
-function createListQuery(libraryId: string, contentType: 'artist' | 'track'): ListQuery {
-    return {
-        libraryId,
-        contentType,
-        sortField: 'title',
-        sortDirection: 'ascending',
-        genreId: null,
-        isUnwatchedOnly: false,
-    };
-}
-
 /** The music libraries that have tracks. */
 export async function fetchMusicLibraries(client: MediaServerClient): Promise<CountedLibrary[]> {
     async function countTracks(library: Library): Promise<CountedLibrary> {
-        const page = await client.library.getItems(createListQuery(library.id, 'track'), {
+        const page = await client.library.getItems(createDefaultListQuery(library.id, 'track'), {
             startIndex: 0,
             limit: 1,
         });
@@ -40,7 +29,7 @@ export async function fetchArtistNames(
     libraryId: string,
 ): Promise<{ id: string; name: string }[]> {
     const fetchPage = (pageIndex: number) =>
-        client.library.getItems(createListQuery(libraryId, 'artist'), {
+        client.library.getItems(createDefaultListQuery(libraryId, 'artist'), {
             startIndex: pageIndex * ARTIST_PAGE_SIZE,
             limit: ARTIST_PAGE_SIZE,
         });

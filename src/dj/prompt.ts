@@ -1,11 +1,12 @@
+import { normalizeText } from '@/utility/normalizeText';
 import { RELAY_LIMITS } from './relayApi';
-import { normalizeText } from './text';
+import { truncateText } from './truncateText';
 
 const MAX_NAME_LENGTH = 40;
 const CLAUSE_END = /[,.;:!?](\s|$)|\s[-–—]\s/;
 
 export function normalizePrompt(text: string): string {
-    return normalizeText(text.normalize('NFC'), RELAY_LIMITS.maxPromptLength);
+    return truncateText(normalizeText(text), RELAY_LIMITS.maxPromptLength);
 }
 
 export function isPromptValid(text: string): boolean {
@@ -14,7 +15,7 @@ export function isPromptValid(text: string): boolean {
 
 function truncateAtWord(text: string, maxLength: number): string {
     const spaceIndex = text.lastIndexOf(' ', maxLength);
-    return normalizeText(text, text.length > maxLength && spaceIndex > 0 ? spaceIndex : maxLength);
+    return truncateText(text, text.length > maxLength && spaceIndex > 0 ? spaceIndex : maxLength);
 }
 
 /** The prompt's first clause: "rainy Sunday, cooking slowly" gives "Rainy Sunday". */

@@ -1,4 +1,4 @@
-import { getErrorKind } from '@/media-servers/MediaServerError';
+import { getErrorKind, throwIfCancelled } from '@/media-servers/MediaServerError';
 import { mapRows, readRecord, readString } from '@/media-servers/readJson';
 import {
     readResponseBody,
@@ -6,7 +6,7 @@ import {
     type HttpRequest,
     type HttpResponse,
 } from '@/media-servers/sendRequest';
-import { assertNotCancelled, DjError } from './DjError';
+import { DjError } from './DjError';
 import type { RelayRequest, RelayResponse } from './relayApi';
 import type { paths } from './relayApi.generated';
 
@@ -28,7 +28,7 @@ async function sendRelayRequest(
     try {
         return await sendRequest(request);
     } catch {
-        assertNotCancelled(request.signal);
+        throwIfCancelled(request.signal);
         throw Date.now() >= deadline
             ? new DjError('timeout', `POST ${PATH} exceeded timeoutMs: ${request.timeoutMs}`)
             : new DjError('noInternet', `POST ${PATH} failed without a response`);

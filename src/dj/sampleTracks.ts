@@ -1,7 +1,8 @@
 import type { Track } from '@/domain/items';
 import type { MediaServerClient } from '@/media-servers/MediaServerClient';
+import { throwIfCancelled } from '@/media-servers/MediaServerError';
+import { removeDuplicates } from '@/utility/arrays';
 import { createPromptFilters, type PromptFilter } from './createPromptFilters';
-import { assertNotCancelled } from './DjError';
 import { fetchMusicLibraries, type CountedLibrary } from './musicLibraries';
 import { RELAY_LIMITS } from './relayApi';
 
@@ -17,10 +18,6 @@ interface SampleContext {
 
 function countTracks(libraries: CountedLibrary[]): number {
     return libraries.reduce((total, { trackCount }) => total + trackCount, 0);
-}
-
-function removeDuplicates(tracks: Track[]): Track[] {
-    return [...new Map(tracks.map(track => [track.id, track])).values()];
 }
 
 /** Merges the lists so that any prefix of the result holds the same fraction of each. */
@@ -111,11 +108,9 @@ export async function sampleTracks(
 
     let sample: Track[] = [];
     for (const fetchTracks of stages) {
-        assertNotCancelled(signal);
-        sample = removeDuplicates([
-            ...sample,
-            ...(await fetchTracks({ client, libraries, prompt, signal })),
-        ]);
+        throwIfCancelled(signal);
+        const tracks = await fetchTracks({ client, libraries, prompt, signal });
+        sample = removeDuplicates([...sample, ...tracks], track => track.id);
         if (sample.length >= SAMPLE_SIZE) {
             break;
         }

@@ -4,7 +4,7 @@ import type { Progress } from './progress';
 /** A server-relative image reference without a token or a size. Only its client interprets it. */
 export type ImagePath = string;
 
-interface ItemBase {
+export interface ItemBase {
     /** The server's id, unique within that server only. */
     id: string;
     title: string;
@@ -111,6 +111,8 @@ export type VideoItem = Movie | Episode;
 
 export type MediaItem = Movie | Show | Season | Episode | Artist | Album | Track | Playlist;
 
+export type ItemOfType<Type extends MediaItem['type']> = Extract<MediaItem, { type: Type }>;
+
 export interface CastMember {
     name: string;
     role: string | null;
@@ -134,6 +136,19 @@ export interface ItemDetail {
 export const SEARCH_GROUPS = ['movie', 'show', 'episode', 'artist', 'album', 'track'] as const;
 
 export type SearchGroup = (typeof SEARCH_GROUPS)[number];
+
+export function mapSearchGroups<Value>(
+    mapGroup: (group: SearchGroup) => Value,
+): Record<SearchGroup, Value> {
+    return {
+        movie: mapGroup('movie'),
+        show: mapGroup('show'),
+        episode: mapGroup('episode'),
+        artist: mapGroup('artist'),
+        album: mapGroup('album'),
+        track: mapGroup('track'),
+    };
+}
 
 export function isVideoItem(item: MediaItem): item is VideoItem {
     return item.type === 'movie' || item.type === 'episode';

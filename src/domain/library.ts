@@ -41,3 +41,18 @@ export const PAGE_SIZE = 50;
 
 /** `#` stands for every title that sorts before A. */
 export const INDEX_LETTERS = [...'#ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+
+/** The whole list, from A to Z. */
+export function createDefaultListQuery(
+    libraryId: string,
+    contentType: ListQuery['contentType'],
+): ListQuery {
+    return {
+        libraryId,
+        contentType,
+        sortField: 'title',
+        sortDirection: 'ascending',
+        genreId: null,
+        isUnwatchedOnly: false,
+    };
+}

@@ -42,3 +42,10 @@ export async function resolveUnlessNotFound<Value>(promise: Promise<Value>): Pro
         throw error;
     }
 }
+
+/** Stops an operation between requests, of which not all take a signal. */
+export function throwIfCancelled(signal: AbortSignal): void {
+    if (signal.aborted) {
+        throw new MediaServerError('cancelled', 'The signal of the operation was aborted');
+    }
+}

@@ -3,6 +3,7 @@ import type { Marker } from '@/domain/mediaVersion';
 import { isInProgress } from '@/domain/progress';
 
 export const HOME_ROW_LIMIT = 20;
+export const SEARCH_GROUP_LIMIT = 20;
 
 /** A server's own list uses other thresholds, so a client requests more rows than it shows. */
 export function selectContinueWatching(items: MediaItem[]): VideoItem[] {
@@ -21,11 +22,4 @@ export function orderByIds<Item extends { id: string }>(items: Item[], ids: stri
 
 export function sortMarkers(markers: Marker[]): Marker[] {
     return [...markers].sort((first, second) => first.startMs - second.startMs);
-}
-
-/** Splits a list of ids that would make one URL too long. */
-export function splitIntoBatches<Value>(values: Value[], batchSize: number): Value[][] {
-    return Array.from({ length: Math.ceil(values.length / batchSize) }, (_, index) =>
-        values.slice(index * batchSize, (index + 1) * batchSize),
-    );
 }

@@ -1,4 +1,4 @@
-import { getErrorKind, MediaServerError, type MediaServerErrorKind } from './MediaServerError';
+import { getErrorKind, type MediaServerErrorKind, throwIfCancelled } from './MediaServerError';
 
 const MAX_BACKOFF_FACTOR = 8;
 
@@ -35,12 +35,6 @@ function waitForNextPoll(options: PollOptions<unknown>, delayMs: number): Promis
             resolve();
         }
     });
-}
-
-function throwIfCancelled(signal: AbortSignal): void {
-    if (signal.aborted) {
-        throw new MediaServerError('cancelled', 'Polling for approval was cancelled');
-    }
 }
 
 /** Resolves with the approval, or with null when the code expires. Rejects as `cancelled`. */

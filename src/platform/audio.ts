@@ -44,6 +44,8 @@ export interface AudioRoute {
     sampleRateHz: number | null;
 }
 
+export const UNKNOWN_ROUTE: AudioRoute = { type: 'other', name: null, sampleRateHz: null };
+
 export interface AudioOutput {
     getRoute(): Promise<AudioRoute>;
     /** A request that the platform may ignore. */

@@ -22,3 +22,8 @@ export function formatQueryString(parameters: QueryParameters): string {
         .map(([name, value]) => `${encodeUrlComponent(name)}=${encodeUrlComponent(String(value))}`);
     return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
+
+/** Null, which omits the parameter, when there are no values. */
+export function formatListParameter(values: (string | number)[] = []): string | null {
+    return values.length > 0 ? values.join(',') : null;
+}

@@ -1,5 +1,5 @@
 import type { Album, Episode, ItemDetail, MediaItem, Show, Track } from '@/domain/items';
-import type { Library, ListQuery } from '@/domain/library';
+import { createDefaultListQuery, type Library, type ListQuery } from '@/domain/library';
 import type { MediaServerClient } from '@/media-servers/MediaServerClient';
 
 export const FIRST_PAGE = { startIndex: 0, limit: 50 };
@@ -43,15 +43,7 @@ export function createListQuery(
     contentType: ListQuery['contentType'],
     overrides: Partial<ListQuery> = {},
 ): ListQuery {
-    return {
-        libraryId: library.id,
-        contentType,
-        sortField: 'title',
-        sortDirection: 'ascending',
-        genreId: null,
-        isUnwatchedOnly: false,
-        ...overrides,
-    };
+    return { ...createDefaultListQuery(library.id, contentType), ...overrides };
 }
 
 export async function listItems(client: MediaServerClient, query: ListQuery): Promise<MediaItem[]> {

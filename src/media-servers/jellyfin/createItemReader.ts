@@ -1,13 +1,11 @@
 import type { BaseItemDto, MediaSourceInfo } from '@jellyfin/sdk/lib/generated-client/models';
 import { MediaServerError, resolveUnlessNotFound } from '../MediaServerError';
-import { mapRows, readRecord, readString, type Unverified } from '../readJson';
+import { mapRows, readRecord, readString } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
-import { mapProgress } from './mapItem';
+import { type ItemDto, mapProgress } from './mapItem';
 import { formatPath, LIST_FIELDS, requestRows } from './requestItems';
 
 const DETAIL_FIELDS = `${LIST_FIELDS},Overview,Genres,People,MediaSources,Trickplay,ChildCount,CanDelete`;
-
-type ItemDto = Unverified<BaseItemDto>;
 
 /** Resolves with every field of an item, and with its current progress. */
 export type ItemReader = (itemId: string) => Promise<ItemDto>;
@@ -43,8 +41,8 @@ function selectVersionInProgress(versions: ItemDto[]): ItemDto | undefined {
     return startedVersions
         .filter(version => !isSuperseded(version))
         .sort(
-            (left, right) =>
-                (mapProgress(right).updatedAt ?? 0) - (mapProgress(left).updatedAt ?? 0),
+            (first, second) =>
+                (mapProgress(second).updatedAt ?? 0) - (mapProgress(first).updatedAt ?? 0),
         )
         .at(0);
 }

@@ -71,6 +71,6 @@ export async function getRecentlyAdded(
     ]);
     return lists
         .flat()
-        .sort((left, right) => (right.addedAt ?? 0) - (left.addedAt ?? 0))
+        .sort((first, second) => (second.addedAt ?? 0) - (first.addedAt ?? 0))
         .slice(0, HOME_ROW_LIMIT);
 }

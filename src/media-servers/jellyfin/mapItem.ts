@@ -5,8 +5,8 @@ import type {
 } from '@jellyfin/sdk/lib/generated-client/models';
 import type {
     Album,
-    Artist,
     Episode,
+    ItemBase,
     MediaItem,
     Movie,
     Playlist,
@@ -28,8 +28,7 @@ import { readBackdropPath, readOwnImagePath, readPosterPath } from './images';
 import { mapAudioFile } from './mapMediaSource';
 import { readTicksAsMs, readTimestamp } from './units';
 
-type ItemDto = Unverified<BaseItemDto>;
-type CommonFields = Omit<Artist, 'type'>;
+export type ItemDto = Unverified<BaseItemDto>;
 
 export function mapProgress(dto: ItemDto): Progress {
     const userData = readRecord<UserItemDataDto>(dto.UserData);
@@ -58,27 +57,27 @@ function readArtistNames(dto: ItemDto): string | null {
     return readString(mapRows(dto.Artists, readString).join(', '));
 }
 
-function mapMovie(dto: ItemDto, common: CommonFields): Movie {
-    return { ...common, type: 'movie', progress: mapProgress(dto) };
+function mapMovie(dto: ItemDto, base: ItemBase): Movie {
+    return { ...base, type: 'movie', progress: mapProgress(dto) };
 }
 
-function mapShow(dto: ItemDto, common: CommonFields): Show {
+function mapShow(dto: ItemDto, base: ItemBase): Show {
     return {
-        ...common,
+        ...base,
         ...readWatchedState(dto),
         type: 'show',
-        addedAt: readTimestamp(dto.DateLastMediaAdded) ?? common.addedAt,
+        addedAt: readTimestamp(dto.DateLastMediaAdded) ?? base.addedAt,
         seasonCount: readNumber(dto.ChildCount),
     };
 }
 
-function mapSeason(dto: ItemDto, common: CommonFields): Season | null {
+function mapSeason(dto: ItemDto, base: ItemBase): Season | null {
     const showId = readString(dto.SeriesId);
     if (showId === null) {
         return null;
     }
     return {
-        ...common,
+        ...base,
         ...readWatchedState(dto),
         type: 'season',
         showId,
@@ -87,14 +86,14 @@ function mapSeason(dto: ItemDto, common: CommonFields): Season | null {
     };
 }
 
-function mapEpisode(dto: ItemDto, common: CommonFields): Episode | null {
+function mapEpisode(dto: ItemDto, base: ItemBase): Episode | null {
     const showId = readString(dto.SeriesId);
     // A virtual episode is missing or unaired, and has no file.
     if (showId === null || dto.LocationType === 'Virtual') {
         return null;
     }
     return {
-        ...common,
+        ...base,
         type: 'episode',
         showId,
         showTitle: readString(dto.SeriesName) ?? '',
@@ -102,27 +101,27 @@ function mapEpisode(dto: ItemDto, common: CommonFields): Episode | null {
         seasonNumber: readNumber(dto.ParentIndexNumber),
         episodeNumber: readNumber(dto.IndexNumber),
         overview: readString(dto.Overview),
-        stillPath: readOwnImagePath(dto, 'Primary') ?? common.backdropPath,
+        stillPath: readOwnImagePath(dto, 'Primary') ?? base.backdropPath,
         progress: mapProgress(dto),
     };
 }
 
-function mapAlbum(dto: ItemDto, common: CommonFields): Album {
+function mapAlbum(dto: ItemDto, base: ItemBase): Album {
     return {
-        ...common,
+        ...base,
         type: 'album',
         artistId: readMainArtistId(dto),
         artistName: readString(dto.AlbumArtist) ?? readArtistNames(dto),
     };
 }
 
-function mapTrack(dto: ItemDto, common: CommonFields): Track {
+function mapTrack(dto: ItemDto, base: ItemBase): Track {
     const userData = readRecord<UserItemDataDto>(dto.UserData);
     return {
-        ...common,
+        ...base,
         type: 'track',
         // A track's SortName starts with its disc and track numbers; lists sort by Name instead.
-        sortTitle: common.title,
+        sortTitle: base.title,
         albumId: readString(dto.AlbumId),
         albumTitle: readString(dto.Album),
         artistId: readMainArtistId(dto),
@@ -133,16 +132,16 @@ function mapTrack(dto: ItemDto, common: CommonFields): Track {
         genres: mapRows(dto.Genres, readString),
         playCount: readNumber(userData.PlayCount) ?? 0,
         isFavorite: readBoolean(userData.IsFavorite),
-        file: mapAudioFile(common.id, dto.MediaSources),
+        file: mapAudioFile(base.id, dto.MediaSources),
     };
 }
 
-function mapPlaylist(dto: ItemDto, common: CommonFields): Playlist | null {
+function mapPlaylist(dto: ItemDto, base: ItemBase): Playlist | null {
     if (dto.MediaType !== 'Audio') {
         return null;
     }
     return {
-        ...common,
+        ...base,
         type: 'playlist',
         trackCount: readNumber(dto.ChildCount),
         durationMs: readTicksAsMs(dto.RunTimeTicks),
@@ -151,12 +150,12 @@ function mapPlaylist(dto: ItemDto, common: CommonFields): Playlist | null {
     };
 }
 
-const MAPPER_BY_TYPE = new Map<unknown, (dto: ItemDto, common: CommonFields) => MediaItem | null>([
+const MAPPER_BY_TYPE = new Map<unknown, (dto: ItemDto, base: ItemBase) => MediaItem | null>([
     ['Movie', mapMovie],
     ['Series', mapShow],
     ['Season', mapSeason],
     ['Episode', mapEpisode],
-    ['MusicArtist', (_dto, common) => ({ ...common, type: 'artist' })],
+    ['MusicArtist', (_dto, base) => ({ ...base, type: 'artist' })],
     ['MusicAlbum', mapAlbum],
     ['Audio', mapTrack],
     ['Playlist', mapPlaylist],

@@ -117,7 +117,7 @@ function mapThumbnailSize(value: unknown): PreviewThumbnails | null {
 
 function selectPreviewThumbnails(sizesByWidth: unknown): PreviewThumbnails | null {
     const sizes = mapRows(Object.values(readRecord(sizesByWidth)), mapThumbnailSize);
-    sizes.sort((left, right) => left.width - right.width);
+    sizes.sort((first, second) => first.width - second.width);
     return sizes.find(({ width }) => width >= PREFERRED_THUMBNAIL_WIDTH_PX) ?? sizes.at(-1) ?? null;
 }
 

@@ -1,5 +1,5 @@
 import type { Track } from '@/domain/items';
-import type { QueryParameters } from '@/utility/queryString';
+import { formatListParameter, type QueryParameters } from '@/utility/queryString';
 import { orderByIds } from '../listRules';
 import type { MusicClient, TrackFilter } from '../MediaServerClient';
 import type { RequestOptions } from '../sendRequest';
@@ -19,16 +19,12 @@ function createTrackRequest(query: QueryParameters): RequestOptions {
     return { path: '/Items', query: { ...TRACK_QUERY, ...query } };
 }
 
-function joinValues(values: (string | number)[] = []): string | null {
-    return values.length > 0 ? values.join(',') : null;
-}
-
 function createFilterRequest(filter: TrackFilter): RequestOptions {
     return createTrackRequest({
         parentId: filter.libraryId,
-        genreIds: joinValues(filter.genreIds),
-        artistIds: joinValues(filter.artistIds),
-        years: joinValues(filter.years),
+        genreIds: formatListParameter(filter.genreIds),
+        artistIds: formatListParameter(filter.artistIds),
+        years: formatListParameter(filter.years),
         limit: filter.limit,
         ...(filter.order === 'random' ? { sortBy: 'Random' } : MOST_PLAYED_FIRST),
     });
@@ -39,7 +35,7 @@ async function getTracks(connection: ServerConnection, trackIds: string[]): Prom
     if (trackIds.length === 0) {
         return [];
     }
-    const request = createTrackRequest({ ids: joinValues([...new Set(trackIds)]) });
+    const request = createTrackRequest({ ids: formatListParameter([...new Set(trackIds)]) });
     return orderByIds(await requestItems(connection, 'track', request), trackIds);
 }
 

@@ -5,7 +5,7 @@ import type {
     PlaylistDto,
 } from '@jellyfin/sdk/lib/generated-client/models';
 import type { PlaylistEntry } from '@/domain/items';
-import { splitIntoBatches } from '../listRules';
+import { splitIntoBatches } from '@/utility/arrays';
 import type { MusicClient } from '../MediaServerClient';
 import { MediaServerError } from '../MediaServerError';
 import { mapRows, readRecord, readString } from '../readJson';
@@ -59,7 +59,7 @@ async function removePlaylistEntry(
     // user cannot see shift the indexes, which makes the nearest match the chosen row.
     const getDistance = (index: number): number => Math.abs(index - Number(indexText));
     const [removedIndex] = matchingIndexes.sort(
-        (left, right) => getDistance(left) - getDistance(right),
+        (first, second) => getDistance(first) - getDistance(second),
     );
     const body = { Ids: ids.filter((_id, index) => index !== removedIndex) };
     await connection.request({ method: 'POST', path, body });

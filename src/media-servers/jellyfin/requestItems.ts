@@ -1,5 +1,5 @@
 import type { BaseItemDtoQueryResult } from '@jellyfin/sdk/lib/generated-client/models';
-import type { MediaItem } from '@/domain/items';
+import type { ItemOfType, MediaItem } from '@/domain/items';
 import type { Page } from '@/domain/library';
 import { encodeUrlComponent } from '@/utility/queryString';
 import { MediaServerError } from '../MediaServerError';
@@ -7,8 +7,6 @@ import { mapRows, readNumber, readRecord } from '../readJson';
 import type { RequestOptions } from '../sendRequest';
 import type { ServerConnection } from '../ServerConnection';
 import { mapItem } from './mapItem';
-
-type ItemOfType<Type extends MediaItem['type']> = Extract<MediaItem, { type: Type }>;
 
 export const LIST_FIELDS = 'DateCreated,SortName';
 

@@ -1,11 +1,12 @@
-import type { MediaItem, SearchGroup } from '@/domain/items';
+import { mapSearchGroups, type MediaItem, type SearchGroup } from '@/domain/items';
+import { removeDuplicates } from '@/utility/arrays';
+import { SEARCH_GROUP_LIMIT } from '../listRules';
 import type { SearchClient } from '../MediaServerClient';
 import type { RequestOptions } from '../sendRequest';
 import type { ServerConnection } from '../ServerConnection';
 import { CONTENT_QUERIES } from './lists';
 import { LIST_FIELDS, requestItems } from './requestItems';
 
-const GROUP_LIMIT = 20;
 const SQL_WILDCARD_PATTERN = /[%_]/;
 
 /** One request per type, because a shared limit would let tracks displace the other groups. */
@@ -51,29 +52,19 @@ async function findGroupItems(
         GROUP_REQUESTS[group].map(({ path, query }) =>
             requestItems(connection, group, {
                 path,
-                query: { fields: LIST_FIELDS, ...query, searchTerm, limit: GROUP_LIMIT },
+                query: { fields: LIST_FIELDS, ...query, searchTerm, limit: SEARCH_GROUP_LIMIT },
                 signal,
             }),
         ),
     );
     const items = (await Promise.all(requests)).flat();
-    const uniqueItems = [...new Map(items.map(item => [item.id, item])).values()];
-    return removeWildcardMatches(uniqueItems, text).slice(0, GROUP_LIMIT);
+    const uniqueItems = removeDuplicates(items, item => item.id);
+    return removeWildcardMatches(uniqueItems, text).slice(0, SEARCH_GROUP_LIMIT);
 }
 
 export function createSearchClient(connection: ServerConnection): SearchClient {
     return {
-        findItems(text, signal) {
-            const findGroup = (group: SearchGroup): Promise<MediaItem[]> =>
-                findGroupItems(connection, group, text.trim(), signal);
-            return {
-                movie: findGroup('movie'),
-                show: findGroup('show'),
-                episode: findGroup('episode'),
-                artist: findGroup('artist'),
-                album: findGroup('album'),
-                track: findGroup('track'),
-            };
-        },
+        findItems: (text, signal) =>
+            mapSearchGroups(group => findGroupItems(connection, group, text.trim(), signal)),
     };
 }

@@ -1,4 +1,5 @@
 import type { Track } from '@/domain/items';
+import { formatListParameter } from '@/utility/queryString';
 import type { TrackFilter } from '../MediaServerClient';
 import { readNumber, readString } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
@@ -11,11 +12,6 @@ import {
     requestRowsByIds,
     TYPE_NUMBERS,
 } from './requests';
-
-/** A comma is Plex's "or" operator. */
-function joinAlternatives(values: (string | number)[] = []): string | null {
-    return values.length > 0 ? values.join(',') : null;
-}
 
 /** Gives each track the genres and year of the parent that `parentField` names, unless it has its own. */
 async function inheritTags(
@@ -44,12 +40,12 @@ export async function findTracks(
     filter: TrackFilter,
     signal?: AbortSignal,
 ): Promise<Track[]> {
-    // One page, because Plex shuffles again for each request.
+    // One page, because Plex shuffles again for each request. It reads a comma as "or".
     const query = {
         type: TYPE_NUMBERS.track,
-        'album.genre': joinAlternatives(filter.genreIds),
-        'artist.id': joinAlternatives(filter.artistIds),
-        'album.year': joinAlternatives(filter.years),
+        'album.genre': formatListParameter(filter.genreIds),
+        'artist.id': formatListParameter(filter.artistIds),
+        'album.year': formatListParameter(filter.years),
         sort: filter.order === 'random' ? 'random' : MOST_PLAYED_SORT,
         ...createPagingQuery({ startIndex: 0, limit: filter.limit }),
     };

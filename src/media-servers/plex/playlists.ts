@@ -1,7 +1,7 @@
 import type { Playlist, PlaylistEntry } from '@/domain/items';
 import type { Page, PageRange } from '@/domain/library';
+import { splitIntoBatches } from '@/utility/arrays';
 import { encodeUrlComponent } from '@/utility/queryString';
-import { splitIntoBatches } from '../listRules';
 import { MediaServerError } from '../MediaServerError';
 import { mapRows, readRecord, readString } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';

@@ -1,7 +1,7 @@
-import type { MediaItem } from '@/domain/items';
+import type { ItemOfType, MediaItem } from '@/domain/items';
 import type { Page, PageRange } from '@/domain/library';
+import { splitIntoBatches } from '@/utility/arrays';
 import { encodeUrlComponent, type QueryParameters } from '@/utility/queryString';
-import { splitIntoBatches } from '../listRules';
 import { MediaServerError, resolveUnlessNotFound } from '../MediaServerError';
 import { readArray, readNumber, readRecord } from '../readJson';
 import type { RequestOptions } from '../sendRequest';
@@ -69,7 +69,7 @@ export async function requestItems<Type extends MediaItem['type']>(
     connection: ServerConnection,
     options: RequestOptions,
     type: Type,
-): Promise<Extract<MediaItem, { type: Type }>[]> {
+): Promise<ItemOfType<Type>[]> {
     return mapItemsOfType((await requestContainer(connection, options)).Metadata, type);
 }
 

@@ -1,10 +1,10 @@
-import type { MediaItem, SearchGroup } from '@/domain/items';
+import { mapSearchGroups, type MediaItem, type SearchGroup } from '@/domain/items';
+import { removeDuplicates } from '@/utility/arrays';
+import { SEARCH_GROUP_LIMIT } from '../listRules';
 import type { ServerConnection } from '../ServerConnection';
 import { mapItemsOfType } from './mappers/mapItem';
 import { readRecords, type Fields } from './mappers/readFields';
 import { requestContainer } from './requests';
-
-const GROUP_ROW_LIMIT = 20;
 
 async function requestSearchRows(
     connection: ServerConnection,
@@ -17,12 +17,12 @@ async function requestSearchRows(
     }
     const container = await requestContainer(connection, {
         path: '/hubs/search',
-        query: { query: text.trim(), limit: GROUP_ROW_LIMIT },
+        query: { query: text.trim(), limit: SEARCH_GROUP_LIMIT },
         signal,
     });
     const rows = readRecords(container.Hub).flatMap(hub => readRecords(hub.Metadata));
     // A row can be both a match and a related result.
-    return [...new Map(rows.map(row => [row.ratingKey, row])).values()];
+    return removeDuplicates(rows, row => row.ratingKey);
 }
 
 export function findItems(
@@ -31,14 +31,5 @@ export function findItems(
     signal: AbortSignal,
 ): Record<SearchGroup, Promise<MediaItem[]>> {
     const rows = requestSearchRows(connection, text, signal);
-    const selectGroup = async (group: SearchGroup): Promise<MediaItem[]> =>
-        mapItemsOfType(await rows, group);
-    return {
-        movie: selectGroup('movie'),
-        show: selectGroup('show'),
-        episode: selectGroup('episode'),
-        artist: selectGroup('artist'),
-        album: selectGroup('album'),
-        track: selectGroup('track'),
-    };
+    return mapSearchGroups(async group => mapItemsOfType(await rows, group));
 }

@@ -1,4 +1,5 @@
 import type { LyricLine, LyricsDocument } from '@/domain/playback';
+import { collapseWhitespace } from '@/utility/normalizeText';
 
 /** A long song with a timestamp on every word takes about 30,000 characters and 300 lines. */
 export const MAX_LYRICS_LENGTH = 200_000;
@@ -18,7 +19,7 @@ function readTimeMs([, hours, minutes, seconds, fraction = '']: RegExpExecArray)
 }
 
 function cleanText(text: string): string {
-    return text.replace(WORD_TIME_TAG, '').replace(/\s+/g, ' ').trim();
+    return collapseWhitespace(text.replace(WORD_TIME_TAG, ''));
 }
 
 /** A row with several time tags, such as a chorus, gives a line for each. */

@@ -1,3 +1,5 @@
+import { removeDuplicates } from '@/utility/arrays';
+
 export interface SubtitleSpan {
     text: string;
     isItalic: boolean;
@@ -26,8 +28,7 @@ export function getCueText({ spans }: SubtitleCue): string {
 /** The cues on screen, earliest first. ASS repeats a line on several layers; it is listed once. */
 function findActiveCues(cues: SubtitleCue[], positionMs: number): SubtitleCue[] {
     const activeCues = cues.filter(cue => cue.startMs <= positionMs && positionMs < cue.endMs);
-    const cuesByText = new Map(activeCues.map(cue => [getCueText(cue), cue]));
-    return [...cuesByText.values()].slice(0, MAX_ACTIVE_CUE_COUNT);
+    return removeDuplicates(activeCues, getCueText).slice(0, MAX_ACTIVE_CUE_COUNT);
 }
 
 /** Returns a function that gives the same array for as long as the same cues are on screen. */

@@ -59,7 +59,7 @@ export function createFailureHandler(
     }
 
     function handlePlayerError(): void {
-        // A stream that has played fails for a passing cause, such as an encoder that has expired.
+        // A stream that has played fails for a transient cause, such as an encoder that has expired.
         const hasPlayed = timeline.getPlayedTime().sinceStartMs >= FALLBACK_WINDOW_MS;
         dispatch({ type: 'bufferingChanged', isBuffering: true });
         void checkConnection(hasPlayed ? streams.open : handleRejectedVideo);

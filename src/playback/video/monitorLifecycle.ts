@@ -10,7 +10,7 @@ export interface LifecycleMonitor {
     dispose(): void;
 }
 
-/** Pauses in the background, except in picture-in-picture, and catches up on return. */
+/** Pauses in the background, except in picture-in-picture, and adopts the server's position on return. */
 export function monitorLifecycle(
     { request, serverId, reporter, appLifecycle, timeline, getSession }: PlaybackContext,
     { setPaused, seekTo }: Pick<VideoController, 'setPaused' | 'seekTo'>,

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Server, SignInResult } from '@/domain/server';
 import { signInWithPassword } from '@/media-servers/jellyfin/signIn';
+import { addActiveListener } from '@/platform/addActiveListener';
 import { usePlatform } from '@/platform/PlatformContext';
 import { isPrivateUrl } from '@/utility/serverAddress';
 import { useSaveSignIn } from '../shared/servers/useSaveSignIn';
@@ -104,10 +105,7 @@ export function useJellyfinSignIn(savedServer: Server | undefined): JellyfinSign
             startSignIn(status.method);
         }
     });
-    useEffect(
-        () => appLifecycle.addListener(appStatus => appStatus === 'active' && retrySignIn()),
-        [appLifecycle],
-    );
+    useEffect(() => addActiveListener(appLifecycle, () => retrySignIn()), [appLifecycle]);
 
     return {
         values,

@@ -7,6 +7,7 @@ import {
     signInWithQuickConnect,
 } from '@/media-servers/jellyfin/quickConnect';
 import type { SignInAttempt } from '@/media-servers/jellyfin/signIn';
+import { addActiveListener } from '@/platform/addActiveListener';
 import { usePlatform } from '@/platform/PlatformContext';
 import { useAppServices } from '../shared/AppServicesContext';
 import { selectClientId, type FormValues } from './signInForm';
@@ -42,8 +43,7 @@ export function useSignInSteps(savedServer: Server | undefined): SignInSteps {
             return signInWithQuickConnect(attempt, quickConnectCode, {
                 intervalMs: config.timeouts.signInPollIntervalMs,
                 expiresAt: Date.now() + config.timeouts.signInDeadlineMs,
-                addResumeListener: listener =>
-                    platform.appLifecycle.addListener(status => status === 'active' && listener()),
+                addResumeListener: listener => addActiveListener(platform.appLifecycle, listener),
             });
         },
     };

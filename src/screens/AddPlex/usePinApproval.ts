@@ -8,6 +8,7 @@ import {
 } from '@/media-servers/plex/account/pins';
 import type { AccountContext } from '@/media-servers/plex/account/requestAccount';
 import { pollForApproval } from '@/media-servers/pollForApproval';
+import { addActiveListener } from '@/platform/addActiveListener';
 import { usePlatform } from '@/platform/PlatformContext';
 import { useAppServices } from '../shared/AppServicesContext';
 
@@ -77,8 +78,7 @@ export function usePinApproval(
                 intervalMs: signInPollIntervalMs,
                 expiresAt: pin.expiresAt,
                 signal,
-                addResumeListener: listener =>
-                    appLifecycle.addListener(status => status === 'active' && listener()),
+                addResumeListener: listener => addActiveListener(appLifecycle, listener),
             });
             return accountToken ?? { status: 'expired', pin };
         }

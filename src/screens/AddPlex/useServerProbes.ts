@@ -3,6 +3,7 @@ import type { ServerAddress } from '@/domain/server';
 import type { PlexResource } from '@/media-servers/plex/account/mapResource';
 import type { AccountContext } from '@/media-servers/plex/account/requestAccount';
 import { findReachableAddress } from '@/media-servers/plex/account/servers';
+import { addActiveListener } from '@/platform/addActiveListener';
 import { usePlatform } from '@/platform/PlatformContext';
 
 export type ProbeResult = ServerAddress | 'testing' | 'offline';
@@ -50,7 +51,7 @@ export function useServerProbes(context: AccountContext, resources: PlexResource
 
     useEffect(() => {
         resources.forEach(resource => void probeServer(resource));
-        return appLifecycle.addListener(status => status === 'active' && probeAfterResume());
+        return addActiveListener(appLifecycle, () => probeAfterResume());
     }, [resources, probeServer, appLifecycle]);
 
     return { getResult, repeatProbe };

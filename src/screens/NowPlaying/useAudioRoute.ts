@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
-import type { AudioRoute } from '@/platform/audio';
+import { type AudioRoute, UNKNOWN_ROUTE } from '@/platform/audio';
 import { usePlatform } from '@/platform/PlatformContext';
 import { useMusicState } from '../shared/music/useMusicState';
-
-const UNKNOWN_ROUTE: AudioRoute = { type: 'other', name: null, sampleRateHz: null };
 
 export function useAudioRoute(): AudioRoute {
     const { audioOutput } = usePlatform();

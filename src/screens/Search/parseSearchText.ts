@@ -1,3 +1,5 @@
+import { normalizeText } from '@/utility/normalizeText';
+
 const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 200;
 
@@ -5,7 +7,7 @@ export type ParsedSearch = { status: 'valid'; text: string } | { status: 'tooSho
 
 /** Normalizes typed or pasted text, and checks its length in code points. */
 export function parseSearchText(input: string): ParsedSearch {
-    const text = input.normalize('NFC').replace(/\s+/g, ' ').trim();
+    const text = normalizeText(input);
     const characterCount = [...text].length;
     if (characterCount < MIN_SEARCH_LENGTH) {
         return { status: 'tooShort' };

@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { SEARCH_GROUPS, type MediaItem, type SearchGroup } from '@/domain/items';
+import { mapSearchGroups, type MediaItem, SEARCH_GROUPS, type SearchGroup } from '@/domain/items';
 import type { SearchClient } from '@/media-servers/MediaServerClient';
 import { MediaServerError } from '@/media-servers/MediaServerError';
 import { createMovie } from '../../../test/fixtures/factories';
@@ -23,14 +23,7 @@ function renderSearch() {
             const deferResponse = (group: SearchGroup) =>
                 new Promise<MediaItem[]>(resolve => resolvers.set(group, resolve));
             searches.push({ signal, resolvers });
-            return {
-                movie: deferResponse('movie'),
-                show: deferResponse('show'),
-                episode: deferResponse('episode'),
-                artist: deferResponse('artist'),
-                album: deferResponse('album'),
-                track: deferResponse('track'),
-            };
+            return mapSearchGroups(deferResponse);
         },
     };
     const sendResponse = (

@@ -1,5 +1,6 @@
 import { fetchMusicLibraries } from '@/dj/musicLibraries';
 import type { ImagePath } from '@/domain/items';
+import { removeDuplicates } from '@/utility/arrays';
 import { defineServerQuery } from './defineServerQuery';
 
 const COVER_TRACK_LIMIT = 100;
@@ -28,8 +29,8 @@ export const djOverviewQuery = defineServerQuery<undefined, DjOverview>({
             order: 'mostPlayed',
             limit: COVER_TRACK_LIMIT,
         });
-        const tracksByAlbum = new Map(tracks.map(track => [track.albumId ?? track.id, track]));
-        const covers = [...tracksByAlbum.values()].flatMap(({ posterPath, genres }) =>
+        const tracksOfDistinctAlbums = removeDuplicates(tracks, track => track.albumId ?? track.id);
+        const covers = tracksOfDistinctAlbums.flatMap(({ posterPath, genres }) =>
             posterPath === null ? [] : { path: posterPath, genres },
         );
         return { hasTracks: true, covers };

@@ -1,5 +1,5 @@
 import type { Track } from '@/domain/items';
-import type { Page, PageRange } from '@/domain/library';
+import { createDefaultListQuery, type Page, type PageRange } from '@/domain/library';
 import type { MediaServerClient } from '@/media-servers/MediaServerClient';
 import { parseLyrics } from '@/playback/timed-text/parseLyrics';
 import type { AppThunk } from '../types';
@@ -74,14 +74,7 @@ export async function fetchLibraryTracks(
     range: PageRange,
 ): Promise<Page<Track>> {
     const { items, totalCount } = await client.library.getItems(
-        {
-            libraryId,
-            contentType: 'track',
-            sortField: 'title',
-            sortDirection: 'ascending',
-            genreId: null,
-            isUnwatchedOnly: false,
-        },
+        createDefaultListQuery(libraryId, 'track'),
         range,
     );
     return { items: items.filter(item => item.type === 'track'), totalCount };

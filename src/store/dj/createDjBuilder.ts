@@ -1,7 +1,8 @@
 import { buildPlaylist } from '@/dj/buildPlaylist';
-import { assertNotCancelled, getDjFailure, type DjFailure } from '@/dj/DjError';
+import { type DjFailure, getDjFailure } from '@/dj/DjError';
 import type { DjRequest } from '@/dj/DjRequest';
 import { isPromptValid, normalizePrompt } from '@/dj/prompt';
+import { throwIfCancelled } from '@/media-servers/MediaServerError';
 import { createObservable, type Observable } from '@/utility/createObservable';
 import { selectActiveServerId } from '../servers';
 import { selectSettings } from '../settings';
@@ -57,7 +58,7 @@ export function createDjBuilder(
                 signal,
                 onSampled: sampleSize => state.setValue({ status: 'building', sampleSize }),
             });
-            assertNotCancelled(signal);
+            throwIfCancelled(signal);
             store.dispatch(djBuildSucceeded({ serverId, result: { request, tracks } }));
             state.setValue({ status: 'idle' });
         } catch (error) {

@@ -1,8 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { DEFAULT_DJ_REQUEST, type DjRequest } from '@/dj/DjRequest';
 import type { Track } from '@/domain/items';
 import { serverRemoved } from '../servers';
 import { deleteServerEntry } from '../servers/deleteServerEntry';
+import type { ServerAction } from '../servers/ServerAction';
 
 export interface DjResult {
     request: DjRequest;
@@ -21,8 +22,6 @@ export interface DjEntry {
 interface DjState {
     byServerId: Record<string, DjEntry>;
 }
-
-type ServerAction<Fields> = PayloadAction<{ serverId: string } & Fields>;
 
 const initialState: DjState = { byServerId: {} };
 

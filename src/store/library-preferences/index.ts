@@ -1,7 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import type { Genre, ListQuery } from '@/domain/library';
 import { serverRemoved } from '../servers';
 import { deleteServerEntry } from '../servers/deleteServerEntry';
+import type { ServerAction } from '../servers/ServerAction';
 
 /** The Library tab and the Music tab each show one library at a time. */
 export type LibraryCategory = 'video' | 'music';
@@ -24,8 +25,6 @@ interface ServerPreferences {
 interface LibraryPreferencesState {
     byServerId: Record<string, ServerPreferences>;
 }
-
-type ServerAction<Payload> = PayloadAction<Payload & { serverId: string }>;
 
 export const DEFAULT_LIST_OPTIONS: ListOptions = {
     sortField: 'title',

@@ -1,5 +1,5 @@
 import type { MediaItem } from '@/domain/items';
-import type { ListQuery } from '@/domain/library';
+import { createDefaultListQuery, type ListQuery } from '@/domain/library';
 import {
     createAlbum,
     createMovie,
@@ -8,14 +8,7 @@ import {
 } from '../../../test/fixtures/factories';
 import { applyListQuery } from './applyListQuery';
 
-const LIST_QUERY: ListQuery = {
-    libraryId: 'library-1',
-    contentType: 'mixed',
-    sortField: 'title',
-    sortDirection: 'ascending',
-    genreId: null,
-    isUnwatchedOnly: false,
-};
+const LIST_QUERY = createDefaultListQuery('library-1', 'mixed');
 
 const MOVIES = [
     createMovie({ title: 'Fathom', year: 2001, addedAt: 1 }),

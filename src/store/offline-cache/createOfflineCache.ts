@@ -1,5 +1,5 @@
-import { splitIntoBatches } from '@/media-servers/listRules';
 import type { KeyValueStorage } from '@/platform/PlatformServices';
+import { splitIntoBatches } from '@/utility/arrays';
 
 /** Change the version when a cached shape changes; rows of other versions are deleted. */
 const KEY_PREFIX = 'response:';

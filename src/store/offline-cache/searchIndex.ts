@@ -29,7 +29,7 @@ interface GroupIndex {
 
 export type SearchIndex = GroupIndex[];
 
-function normalizeText(text: string): string {
+function createSearchText(text: string): string {
     const words = foldText(text).replaceAll("'", '').replace(UNSPACED_CHARACTERS, ' $& ');
     return words.replace(WORD_SEPARATORS, ' ').trim();
 }
@@ -46,7 +46,7 @@ function getTrigrams(text: string): Set<string> {
 
 function createEntry(item: MediaItem): IndexEntry {
     const artistName = 'artistName' in item ? item.artistName : null;
-    return { item, text: normalizeText(`${item.title} ${artistName ?? ''}`) };
+    return { item, text: createSearchText(`${item.title} ${artistName ?? ''}`) };
 }
 
 async function visitInBatches<Value>(
@@ -121,7 +121,7 @@ function findNearMatches(candidates: IndexEntry[], query: string): IndexEntry[] 
 
 /** Returns the best matches first, at most 20 per group. Near matches appear only without exact ones. */
 export function findIndexedItems(index: SearchIndex, text: string): Map<SearchGroup, MediaItem[]> {
-    const query = normalizeText(text);
+    const query = createSearchText(text);
     const trigrams = getTrigrams(query);
     const candidates = index.flatMap(groupIndex => selectCandidates(groupIndex, trigrams));
     const exactMatches = candidates.filter(candidate => candidate.text.includes(query));

@@ -1,7 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import type { PendingProgress } from '@/playback/pendingProgress';
 import { serverRemoved } from '../servers';
 import { deleteServerEntry } from '../servers/deleteServerEntry';
+import type { ServerAction } from '../servers/ServerAction';
 
 interface PendingProgressState {
     byServerId: Record<string, PendingProgress[]>;
@@ -21,15 +22,12 @@ export const pendingProgressSlice = createSlice({
     reducers: {
         pendingProgressSaved(
             { byServerId },
-            { payload }: PayloadAction<{ serverId: string; entry: PendingProgress }>,
+            { payload }: ServerAction<{ entry: PendingProgress }>,
         ) {
             const { serverId, entry } = payload;
             byServerId[serverId] = [...omitItem(byServerId[serverId], entry.itemId), entry];
         },
-        pendingProgressDeleted(
-            { byServerId },
-            { payload }: PayloadAction<{ serverId: string; itemId: string }>,
-        ) {
+        pendingProgressDeleted({ byServerId }, { payload }: ServerAction<{ itemId: string }>) {
             const entries = byServerId[payload.serverId];
             if (entries) {
                 byServerId[payload.serverId] = omitItem(entries, payload.itemId);

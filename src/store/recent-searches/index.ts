@@ -1,6 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { serverRemoved } from '../servers';
 import { deleteServerEntry } from '../servers/deleteServerEntry';
+import type { ServerAction } from '../servers/ServerAction';
 
 const MAX_SEARCH_COUNT = 10;
 const NO_SEARCHES: string[] = [];
@@ -10,7 +11,7 @@ interface RecentSearchesState {
     byServerId: Record<string, string[]>;
 }
 
-type SearchAction = PayloadAction<{ serverId: string; text: string }>;
+type SearchAction = ServerAction<{ text: string }>;
 
 const initialState: RecentSearchesState = { byServerId: {} };
 

@@ -8,7 +8,7 @@ function getInitial({ sortTitle }: MediaItem): string {
 }
 
 function sortDescending(values: number[]): number[] {
-    return [...values].sort((left, right) => right - left);
+    return [...values].sort((first, second) => second - first);
 }
 
 export function describeLists(getContract: GetContract): void {

@@ -24,7 +24,7 @@ export function describeMusic(getContract: GetContract): void {
             ({ discNumber, trackNumber }) => (discNumber ?? 1) * 1000 + (trackNumber ?? 0),
         );
 
-        expect(positions).toEqual([...new Set(positions)].sort((left, right) => left - right));
+        expect(positions).toEqual([...new Set(positions)].sort((first, second) => first - second));
     });
 
     it('gives the bit depth and sample rate of a FLAC track', () => {

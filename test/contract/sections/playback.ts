@@ -136,7 +136,7 @@ export function describeVideoPlayback(getContract: GetContract): void {
 
         const times = markers.flatMap(({ startMs, endMs }) => [startMs, endMs]);
         const bounds = [0, ...times, progress.durationMs];
-        expect(bounds).toEqual([...bounds].sort((left, right) => left - right));
+        expect(bounds).toEqual([...bounds].sort((first, second) => first - second));
     });
 
     it('serves the preview image of every version that has previews', async () => {

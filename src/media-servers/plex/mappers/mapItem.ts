@@ -2,7 +2,9 @@ import type {
     Album,
     CastMember,
     Episode,
+    ItemBase,
     ItemDetail,
+    ItemOfType,
     MediaItem,
     Playlist,
     Season,
@@ -18,12 +20,7 @@ import { readFirstRecord, readRecords, readTags, readTimestamp, type Fields } fr
 /** Plex has no favorites. A track counts as one when its rating, from 0 to 10, exceeds this. */
 export const FAVORITE_RATING_THRESHOLD = 8;
 
-type SharedFields = Pick<
-    MediaItem,
-    'id' | 'title' | 'sortTitle' | 'year' | 'addedAt' | 'posterPath' | 'backdropPath'
->;
-
-function mapSharedFields(id: string, row: Fields): SharedFields {
+function mapItemBase(id: string, row: Fields): ItemBase {
     const title = readString(row.title) ?? '';
     return {
         id,
@@ -55,22 +52,22 @@ function mapWatchedState(row: Fields): Pick<Show, 'unwatchedCount' | 'isWatched'
     return { unwatchedCount, isWatched: episodeCount > 0 && unwatchedCount === 0 };
 }
 
-function mapShow(shared: SharedFields, row: Fields): Show {
+function mapShow(base: ItemBase, row: Fields): Show {
     return {
-        ...shared,
+        ...base,
         ...mapWatchedState(row),
         type: 'show',
         seasonCount: readNumber(row.childCount),
     };
 }
 
-function mapSeason(shared: SharedFields, row: Fields): Season | null {
+function mapSeason(base: ItemBase, row: Fields): Season | null {
     const showId = readString(row.parentRatingKey);
     if (showId === null) {
         return null;
     }
     return {
-        ...shared,
+        ...base,
         ...mapWatchedState(row),
         type: 'season',
         showId,
@@ -79,17 +76,17 @@ function mapSeason(shared: SharedFields, row: Fields): Season | null {
     };
 }
 
-function mapEpisode(shared: SharedFields, row: Fields): Episode | null {
+function mapEpisode(base: ItemBase, row: Fields): Episode | null {
     const showId = readString(row.grandparentRatingKey);
     if (showId === null) {
         return null;
     }
     return {
-        ...shared,
+        ...base,
         type: 'episode',
         // An episode's own `thumb` is a 16:9 frame.
         posterPath: readString(row.grandparentThumb) ?? readString(row.parentThumb),
-        stillPath: readString(row.thumb) ?? shared.backdropPath,
+        stillPath: readString(row.thumb) ?? base.backdropPath,
         showId,
         showTitle: readString(row.grandparentTitle) ?? '',
         seasonId: readString(row.parentRatingKey),
@@ -100,20 +97,20 @@ function mapEpisode(shared: SharedFields, row: Fields): Episode | null {
     };
 }
 
-function mapAlbum(shared: SharedFields, row: Fields): Album {
+function mapAlbum(base: ItemBase, row: Fields): Album {
     return {
-        ...shared,
+        ...base,
         type: 'album',
         artistId: readString(row.parentRatingKey),
         artistName: readString(row.parentTitle),
     };
 }
 
-function mapTrack(shared: SharedFields, row: Fields): Track {
+function mapTrack(base: ItemBase, row: Fields): Track {
     return {
-        ...shared,
+        ...base,
         type: 'track',
-        year: shared.year ?? readNumber(row.parentYear),
+        year: base.year ?? readNumber(row.parentYear),
         albumId: readString(row.parentRatingKey),
         albumTitle: readString(row.parentTitle),
         artistId: readString(row.grandparentRatingKey),
@@ -128,11 +125,11 @@ function mapTrack(shared: SharedFields, row: Fields): Track {
     };
 }
 
-function mapPlaylist(shared: SharedFields, row: Fields): Playlist {
+function mapPlaylist(base: ItemBase, row: Fields): Playlist {
     return {
-        ...shared,
+        ...base,
         type: 'playlist',
-        posterPath: shared.posterPath ?? readString(row.composite),
+        posterPath: base.posterPath ?? readString(row.composite),
         trackCount: readNumber(row.leafCount),
         durationMs: readNumber(row.duration),
         isEditable: !readBoolean(row.smart),
@@ -146,24 +143,24 @@ export function mapItem(value: unknown): MediaItem | null {
     if (id === null) {
         return null;
     }
-    const shared = mapSharedFields(id, row);
+    const base = mapItemBase(id, row);
     switch (row.type) {
         case 'movie':
-            return { ...shared, type: 'movie', progress: mapProgress(row) };
+            return { ...base, type: 'movie', progress: mapProgress(row) };
         case 'show':
-            return mapShow(shared, row);
+            return mapShow(base, row);
         case 'season':
-            return mapSeason(shared, row);
+            return mapSeason(base, row);
         case 'episode':
-            return mapEpisode(shared, row);
+            return mapEpisode(base, row);
         case 'artist':
-            return { ...shared, type: 'artist' };
+            return { ...base, type: 'artist' };
         case 'album':
-            return mapAlbum(shared, row);
+            return mapAlbum(base, row);
         case 'track':
-            return mapTrack(shared, row);
+            return mapTrack(base, row);
         case 'playlist':
-            return mapPlaylist(shared, row);
+            return mapPlaylist(base, row);
         default:
             return null;
     }
@@ -172,10 +169,8 @@ export function mapItem(value: unknown): MediaItem | null {
 export function mapItemsOfType<Type extends MediaItem['type']>(
     rows: unknown,
     type: Type,
-): Extract<MediaItem, { type: Type }>[] {
-    return mapRows(rows, mapItem).filter(
-        (item): item is Extract<MediaItem, { type: Type }> => item.type === type,
-    );
+): ItemOfType<Type>[] {
+    return mapRows(rows, mapItem).filter((item): item is ItemOfType<Type> => item.type === type);
 }
 
 function mapCastMember(value: unknown): CastMember | null {

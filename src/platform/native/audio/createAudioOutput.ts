@@ -1,10 +1,9 @@
 import { Platform } from 'react-native';
 import { createEmitter } from '@/utility/createEmitter';
-import type { AudioOutput, AudioRoute } from '../../audio';
+import { type AudioOutput, type AudioRoute, UNKNOWN_ROUTE } from '../../audio';
 import NativeAudioOutput, { type OutputReport } from '../specs/NativeAudioOutput';
 
 const ANDROID_14_API_LEVEL = 34;
-const UNKNOWN_ROUTE: AudioRoute = { type: 'other', name: null, sampleRateHz: null };
 
 /**
  * `AVAudioSession.Port` values, then `AudioDeviceInfo.TYPE_*` constants. The order is the one in

@@ -8,14 +8,13 @@ import type { ReactNode } from 'react';
 import { Sheet } from '@/components/Sheet';
 import { SheetOptionRow } from '@/components/SheetOptionRow';
 import type { SheetController } from '@/components/useSheet';
-import type { Library, LibraryType } from '@/domain/library';
+import { createDefaultListQuery, type Library, type LibraryType } from '@/domain/library';
 import { t } from '@/localisation';
 import { itemCountQuery } from '@/store/api/library';
 import { useServerQuery } from '@/store/api/useServerQuery';
-import { DEFAULT_LIST_OPTIONS } from '@/store/library-preferences';
 import { useActiveServer, useIsOnline } from '../servers/ActiveServerContext';
 import { formatItemCount } from './listLabels';
-import { createListQuery, getContentType } from './listQuery';
+import { getContentType } from './listQuery';
 import type { LibrarySelection } from './useSelectedLibrary';
 
 const LIBRARY_ICONS: Record<LibraryType, LucideIcon> = {
@@ -33,7 +32,7 @@ interface LibraryRowProps {
 
 function LibraryRow({ library, ...rowProps }: LibraryRowProps): ReactNode {
     const contentType = getContentType(library);
-    const countQuery = createListQuery(library.id, contentType, DEFAULT_LIST_OPTIONS);
+    const countQuery = createDefaultListQuery(library.id, contentType);
     const itemCount = useServerQuery(itemCountQuery, useIsOnline() ? countQuery : skipToken).data;
 
     return (

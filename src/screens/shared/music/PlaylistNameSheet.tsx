@@ -7,7 +7,8 @@ import { TextField } from '@/components/TextField';
 import { t } from '@/localisation';
 import { getErrorKind } from '@/media-servers/MediaServerError';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
-import { getPlaylistNameError, normalizePlaylistName } from './playlistName';
+import { normalizeText } from '@/utility/normalizeText';
+import { getPlaylistNameError } from './playlistName';
 
 const NameField = styled(TextField)`
     padding: ${SPACING.xxs}px ${SCREEN_MARGIN}px;
@@ -37,7 +38,7 @@ export function PlaylistNameSheet({
     const text = draft?.initialName === initialName ? draft.text : initialName;
 
     async function submitName(): Promise<void> {
-        const name = normalizePlaylistName(text);
+        const name = normalizeText(text);
         const nameError = getPlaylistNameError(name);
         setError(nameError);
         if (nameError !== null || isSavingRef.current) {

@@ -2,10 +2,6 @@ import { t } from '@/localisation';
 
 const MAX_NAME_LENGTH = 200;
 
-export function normalizePlaylistName(text: string): string {
-    return text.normalize('NFC').replace(/\s+/g, ' ').trim();
-}
-
 /** Takes a normalized name, and returns null if it is valid. */
 export function getPlaylistNameError(name: string): string | null {
     if (name === '') {
