@@ -1,10 +1,14 @@
 // `npm run dev`: the fake servers and the preview run in this process, Metro and the relay beside it.
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import concurrently from 'concurrently';
 import { startDevServers } from './fake-servers/startDevServers';
 import { DEV_PORTS } from './ports';
 
 const LOOPBACK = '127.0.0.1';
+const METRO_STATUS_URL = `http://${LOOPBACK}:8081/status`;
+const METRO_TIMEOUT_MS = 30_000;
+const POLL_INTERVAL_MS = 250;
 
 /** 0.0.0.0 opens Metro, the fake Jellyfin servers and the relay to a phone on the LAN. */
 const host = process.env.DEV_HOST ?? LOOPBACK;
@@ -38,10 +42,24 @@ function startChildProcesses(): void {
     }
 }
 
+/** Also resolves after the timeout, because the preview does not need Metro. */
+async function waitForMetro(): Promise<void> {
+    const signal = AbortSignal.timeout(METRO_TIMEOUT_MS);
+    while (!signal.aborted) {
+        const [result] = await Promise.allSettled([fetch(METRO_STATUS_URL, { signal })]);
+        if (result.status === 'fulfilled') {
+            return;
+        }
+        await setTimeout(POLL_INTERVAL_MS);
+    }
+}
+
 async function startDevelopment(): Promise<void> {
     await startDevServers(host);
     await startPreview();
     startChildProcesses();
+    // Metro's banner would scroll the URL out of view.
+    await waitForMetro();
     console.log(
         `\nOpen Foyer at http://${LOOPBACK}:${DEV_PORTS.preview}\nCtrl-C stops everything.\n`,
     );

@@ -1,9 +1,10 @@
 .shell {
     flex: 1;
     display: flex;
+    flex-wrap: wrap;
     justify-content: safe center;
-    gap: 48px;
-    padding: 16px 32px;
+    gap: 16px 32px;
+    padding: 16px;
     overflow: auto;
     background: light-dark(#ececef, #28282c);
     color: light-dark(#55555c, #b4b4bc);
@@ -17,7 +18,8 @@
     }
 
     aside {
-        flex: 0 0 420px;
+        flex: 1 0 340px;
+        max-width: 420px;
     }
 
     iframe {
@@ -26,6 +28,7 @@
         height: 844px;
         border: 10px solid #000;
         border-radius: 26px;
+        background: #000;
     }
 
     iframe.landscape {
