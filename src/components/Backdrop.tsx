@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
         transformOrigin: 'center bottom',
         backgroundColor: COLORS.dark.surfaceElevated,
     },
+    withoutArtwork: { backgroundColor: COLORS.dark.accentSubtle },
 });
 
 /** Keeps the status bar white while the artwork is under it, in the light theme too. */
@@ -53,7 +54,7 @@ export function Backdrop({ path, height, coveredOffset }: BackdropProps): ReactN
     }));
 
     return (
-        <Animated.View style={[styles.frame, stretch]}>
+        <Animated.View style={[styles.frame, path === null && styles.withoutArtwork, stretch]}>
             <ArtworkStatusBar coveredOffset={coveredOffset} />
             <Animated.View style={[StyleSheet.absoluteFill, parallax]}>
                 {path !== null && (

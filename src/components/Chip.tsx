@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '@/theme/colors';
 import { getHitSlop, RADIUS, SPACING } from '@/theme/layout';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,6 +36,7 @@ interface ChipProps {
     isSelected?: boolean;
     isOnGlow?: boolean;
     isDisabled?: boolean;
+    maxFontScale?: number;
     'aria-label'?: string;
     style?: StyleProp<ViewStyle>;
 }
@@ -48,6 +50,7 @@ export function Chip({
     isSelected,
     isOnGlow,
     isDisabled,
+    maxFontScale = MAX_FONT_SCALE,
     ...props
 }: ChipProps): ReactNode {
     const restingBackground = isOnGlow ? 'surfaceOnArtwork' : 'surface';
@@ -70,6 +73,7 @@ export function Chip({
                 variant="label"
                 color={isDisabled ? 'textSecondary' : enabledColor}
                 numberOfLines={1}
+                maxFontSizeMultiplier={maxFontScale}
             >
                 {label}
             </Label>

@@ -6,6 +6,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 function getSelectedBackground({ scheme, colors }: DefaultTheme): string {
     return scheme === 'dark' ? colors.progressTrack : colors.surfaceElevated;
 }
@@ -18,10 +20,9 @@ const Track = styled.View`
     background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-// Equal widths would break words at large text sizes, so segments then fit their labels and wrap.
-const Segment = styled(Touchable)<{ $isSelected: boolean; $isLargeText: boolean }>`
+const Segment = styled(Touchable)<{ $isSelected: boolean; $hasEqualWidth: boolean }>`
     flex-grow: 1;
-    flex-basis: ${({ $isLargeText }) => ($isLargeText ? 'auto' : '0px')};
+    flex-basis: ${({ $hasEqualWidth }) => ($hasEqualWidth ? '0px' : 'auto')};
     min-height: 36px;
     padding: ${SPACING.xxs}px;
     border-radius: 9px;
@@ -47,7 +48,8 @@ export function SegmentedControl<Value>({
     isDisabled,
     style,
 }: SegmentedControlProps<Value>): ReactNode {
-    const isLargeText = useIsLargeText();
+    // Equal widths would break the labels of large text or of many segments.
+    const hasEqualWidth = !useIsLargeText() && options.length <= MAX_EQUAL_SEGMENT_COUNT;
 
     return (
         <Track role="radiogroup" aria-label={label} style={style}>
@@ -57,7 +59,7 @@ export function SegmentedControl<Value>({
                     <Segment
                         key={option.label}
                         $isSelected={isSelected}
-                        $isLargeText={isLargeText}
+                        $hasEqualWidth={hasEqualWidth}
                         role="radio"
                         aria-checked={isSelected}
                         disabled={isDisabled}

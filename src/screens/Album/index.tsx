@@ -68,6 +68,7 @@ function AlbumContent({ album, tracks, banners }: AlbumContentProps): ReactNode 
     return (
         <CollectionScreen title={title} coverPath={posterPath} onOpenMenu={albumMenu.open}>
             <ScreenList
+                isBounded
                 data={rows}
                 renderItem={renderRow}
                 getItemType={row => row.type}

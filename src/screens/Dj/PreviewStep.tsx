@@ -89,11 +89,10 @@ export function PreviewStep({
     return (
         <Screen
             header={header}
-            background={
-                <BlurredArtwork path={tracks[0]?.posterPath ?? null} height={260} isDimmed />
-            }
+            background={<BlurredArtwork path={tracks[0]?.posterPath ?? null} height={260} />}
         >
             <ScreenList
+                isBounded
                 ref={listRef}
                 data={tracks}
                 keyExtractor={track => track.id}

@@ -86,11 +86,7 @@ export function PromptStep({
             <Screen
                 header={<DjTitleBar />}
                 background={
-                    <BlurredArtwork
-                        path={suggestions[0]?.coverPath ?? null}
-                        height={280}
-                        isDimmed
-                    />
+                    <BlurredArtwork path={suggestions[0]?.coverPath ?? null} height={280} />
                 }
                 footer={
                     <Button

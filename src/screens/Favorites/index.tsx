@@ -90,6 +90,7 @@ export function FavoritesScreen({ route }: ScreenProps<'Favorites'>): ReactNode 
     return (
         <CollectionScreen title={title}>
             <PagedList
+                isBounded
                 source={source}
                 renderItem={(track, startIndex) => (
                     <TrackRow

@@ -101,6 +101,7 @@ function PlaylistContent({ playlist, source, totalCount }: PlaylistContentProps)
     return (
         <CollectionScreen title={title} coverPath={posterPath} onOpenMenu={playlistMenu.open}>
             <PagedList
+                isBounded
                 source={source}
                 renderItem={(entry, startIndex) => (
                     <TrackRow

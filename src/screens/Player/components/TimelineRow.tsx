@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { SeekBar } from '@/components/SeekBar';
 import { Text } from '@/components/Text';
+import { useFontScale } from '@/components/useFontScale';
 import { t } from '@/localisation';
 import { formatClockTime } from '@/localisation/formatDuration';
 import { SPACING } from '@/theme/layout';
@@ -19,8 +20,8 @@ const Bar = styled(SeekBar)`
 `;
 
 /** The bar must keep its width during a drag, so each label reserves the duration's. */
-const TimeLabel = styled(Text)<{ $characterCount: number }>`
-    min-width: ${({ $characterCount }) => $characterCount * 7.5}px;
+const TimeLabel = styled(Text)<{ $characterCount: number; $fontScale: number }>`
+    min-width: ${({ $characterCount, $fontScale }) => $characterCount * $fontScale * 7.5}px;
 `;
 
 function floorToSecond(timeMs: number): number {
@@ -37,9 +38,15 @@ export function TimelineRow({ onScrubbingChange }: TimelineRowProps): ReactNode 
     const bufferedMs = usePosition(position => floorToSecond(position.bufferedPositionMs));
     const durationMs = usePosition(position => position.durationMs);
     const [scrubPositionMs, setScrubPositionMs] = useState<number | null>(null);
+    const fontScale = useFontScale();
     const shownPositionMs = floorToSecond(scrubPositionMs ?? positionMs);
     const characterCount = formatClockTime(durationMs).length;
-    const labelProps = { variant: 'footnote', weight: 'medium', isTabular: true } as const;
+    const labelProps = {
+        variant: 'footnote',
+        weight: 'medium',
+        isTabular: true,
+        $fontScale: fontScale,
+    } as const;
 
     return (
         <Row>

@@ -7,7 +7,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
 import type { MediaServerErrorKind } from '@/media-servers/MediaServerError';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { QueryErrorState } from '../servers/QueryErrorState';
 import { CollectionHeader, COVER_SIZE } from './CollectionHeader';
 import { CollectionScreen } from './CollectionScreen';
@@ -16,6 +16,7 @@ const ROW_COUNT = 6;
 
 const styles = StyleSheet.create({
     underHeader: { paddingTop: 0 },
+    bounded: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });
 
 const Line = styled(Skeleton)`
@@ -68,7 +69,7 @@ export function CollectionPlaceholder({
 
     return (
         <CollectionScreen>
-            <ScreenBody style={backdropHeight ? styles.underHeader : undefined}>
+            <ScreenBody style={backdropHeight ? styles.underHeader : styles.bounded}>
                 <SkeletonGroup>
                     {backdropHeight ? (
                         <Backdrop width="100%" height={backdropHeight - SPACING.md} radius={0} />

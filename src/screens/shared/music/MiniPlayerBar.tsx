@@ -62,6 +62,7 @@ const Surface = styled.View<{ $height: number }>`
 
 const OpenTarget = styled(Touchable)`
     flex: 1;
+    min-height: ${MIN_TOUCH_SIZE}px;
     align-self: stretch;
     padding: 0 ${SPACING.xxs}px 0 9px;
     flex-direction: row;

@@ -4,6 +4,7 @@ import { Chip } from '@/components/Chip';
 import { StatusDot } from '@/components/StatusDot';
 import { useSheet } from '@/components/useSheet';
 import { t } from '@/localisation';
+import { LARGE_FONT_SCALE } from '@/theme/typography';
 import { useActiveServer } from './ActiveServerContext';
 import { ServerSwitcher } from './ServerSwitcher';
 
@@ -19,6 +20,7 @@ export function ServerChip({ isOnGlow }: { isOnGlow?: boolean }): ReactNode {
                 aria-label={t('servers.chipLabel', { name, status: t(`servers.status.${status}`) })}
                 leading={<StatusDot status={status} />}
                 trailingIcon={ChevronDown}
+                maxFontScale={LARGE_FONT_SCALE}
                 isOnGlow={isOnGlow}
                 onPress={switcher.open}
             />
