@@ -20,6 +20,11 @@ export function formatRuntime(durationMs: number): string {
         : t('common.duration.hoursAndMinutes', { hours, minutes });
 }
 
+/** Null for a duration that the server does not know, which it reports as 0 or omits. */
+export function formatKnownRuntime(durationMs: number | null): string | null {
+    return durationMs ? formatRuntime(durationMs) : null;
+}
+
 export function formatTimeLeft({ positionMs, durationMs }: PlaybackPosition): string {
     return t('common.duration.left', { duration: formatRuntime(durationMs - positionMs) });
 }

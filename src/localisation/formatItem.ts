@@ -1,5 +1,5 @@
 import type { Episode, MediaItem } from '@/domain/items';
-import { formatRuntime } from './formatDuration';
+import { formatKnownRuntime } from './formatDuration';
 import { formatCount } from './formatNumber';
 import { t } from './index';
 
@@ -52,7 +52,7 @@ export function formatItemCaption(item: MediaItem): string {
         case 'playlist':
             return joinParts([
                 item.trackCount !== null && formatCount('track', item.trackCount),
-                item.durationMs ? formatRuntime(item.durationMs) : null,
+                formatKnownRuntime(item.durationMs),
             ]);
     }
 }

@@ -5,7 +5,7 @@ import type { FakeJellyfinOptions } from '../../dev/fake-servers/jellyfin/startF
 import { TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
 import { setUpAndroidBack } from '../steps/androidBack';
 import { fillJellyfinForm, readQuickConnectCode } from '../steps/jellyfinSignIn';
-import { press, renderApp } from '../support/renderApp';
+import { press, pressTwice, renderApp } from '../support/renderApp';
 import { startTestJellyfin } from '../support/startTestServer';
 
 const LOGIN = TEST_LOGINS.withoutProgress;
@@ -25,12 +25,8 @@ async function expectHome(): Promise<void> {
 describe('with a password', () => {
     it('signs in once after a double tap, and opens Home', async () => {
         const { server } = await openFilledForm();
-        const button = screen.getByRole('button', { name: 'Connect' });
 
-        act(() => {
-            fireEvent.press(button);
-            fireEvent.press(button);
-        });
+        await pressTwice('Connect');
 
         await expectHome();
         expect(server.requests.filter(({ path }) => path === SIGN_IN_PATH)).toHaveLength(1);

@@ -1,8 +1,8 @@
 import type { Request } from 'express';
 
+import { HttpError } from '../shared/HttpError';
 import { readQuery } from '../shared/requestLog';
 import { parseId } from './formats';
-import { HttpError } from './HttpError';
 
 const INT32_MAX = 2_147_483_647;
 

@@ -2,10 +2,10 @@ import type { Request } from 'express';
 
 import { isVideo } from '../../demo-library/items';
 import type { DemoItem, DemoVersion } from '../../demo-library/model';
+import { HttpError } from '../shared/HttpError';
 import type { UserState } from '../shared/UserState';
 import { requireSession } from './authorization';
 import { parseId } from './formats';
-import { HttpError } from './HttpError';
 import { Query } from './Query';
 import type { JellyfinItem, ServerState, Session } from './ServerState';
 

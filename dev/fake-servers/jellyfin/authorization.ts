@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 
-import { HttpError } from './HttpError';
+import { HttpError } from '../shared/HttpError';
 import { Query } from './Query';
 import type { ServerState, Session } from './ServerState';
 

@@ -1,6 +1,6 @@
 import { type ErrorRequestHandler, Router } from 'express';
 
-import { HttpError } from './HttpError';
+import { HttpError } from '../shared/HttpError';
 import { createHomeRouter } from './routes/home';
 import { createImagesRouter } from './routes/images';
 import { createItemsRouter } from './routes/items';

@@ -1,4 +1,4 @@
-import { HttpError } from './HttpError';
+import { HttpError } from '../shared/HttpError';
 import { getContainerNames, type MediaSource, type MediaStream } from './mediaSources';
 
 interface ProfileCondition {

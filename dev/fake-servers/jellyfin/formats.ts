@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-
-import { HttpError } from './HttpError';
+import { HttpError } from '../shared/HttpError';
 
 export const TICKS_PER_MS = 10_000;
 

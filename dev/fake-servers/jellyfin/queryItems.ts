@@ -1,7 +1,7 @@
 import { getChildren } from '../../demo-library/items';
 import type { DemoItem } from '../../demo-library/model';
+import { HttpError } from '../shared/HttpError';
 import { filterItems } from './filterItems';
-import { HttpError } from './HttpError';
 import { ITEM_TYPE_NAMES } from './itemNames';
 import type { RequestContext } from './RequestContext';
 import type { JellyfinItem } from './ServerState';

@@ -1,5 +1,5 @@
+import { HttpError } from '../shared/HttpError';
 import type { UserState } from '../shared/UserState';
-import { HttpError } from './HttpError';
 import { getSortName, normalizeName } from './itemNames';
 import type { RequestContext } from './RequestContext';
 import type { JellyfinItem } from './ServerState';

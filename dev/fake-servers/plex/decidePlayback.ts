@@ -1,8 +1,9 @@
 import type { DemoTrack, DemoVersion } from '../../demo-library/model';
+import { HttpError } from '../shared/HttpError';
 import { selectHlsRendition } from '../shared/media';
 import type { UserState } from '../shared/UserState';
 import { formatVideoMedia, getSelectedAudioIndex, listSubtitleStreams } from './formatMedia';
-import { type Element, HttpError } from './responses';
+import { type Element } from './responses';
 import type { ServerState, Transcode } from './ServerState';
 
 type Parameters = Record<string, string>;
@@ -34,11 +35,15 @@ const REFUSALS = {
     missingTarget: { ...UNAVAILABLE, transcodeDecisionCode: 4005 },
 };
 
-function refuse(cause: keyof typeof REFUSALS): Decision {
+function createRefusal(cause: keyof typeof REFUSALS): Decision {
     return { container: { size: 0, ...REFUSALS[cause] }, transcode: null, isDirectPlay: false };
 }
 
-function acceptConversion(media: Element, streams: Element[], transcode: Transcode): Decision {
+function createConversionDecision(
+    media: Element,
+    streams: Element[],
+    transcode: Transcode,
+): Decision {
     const Part = [{ decision: 'transcode', Stream: streams }];
     const container = {
         generalDecisionCode: 1001,
@@ -58,7 +63,7 @@ function findHlsTarget(parameters: Parameters, type: string): URLSearchParams | 
         .find(target => target.get('type') === type && target.get('protocol') === 'hls');
 }
 
-function listsCodec(target: URLSearchParams, name: string, codec: string | undefined): boolean {
+function isCodecListed(target: URLSearchParams, name: string, codec: string | undefined): boolean {
     return (
         target
             .get(name)
@@ -83,7 +88,7 @@ function decideConversion(
 ): Decision {
     const target = findHlsTarget(parameters, 'videoProfile');
     if (!target) {
-        return refuse('missingTarget');
+        return createRefusal('missingTarget');
     }
     const selection = server.getTrackSelection(user, version);
     const audioIndex = getSelectedAudioIndex(version, selection);
@@ -97,11 +102,11 @@ function decideConversion(
     const copiesVideo =
         parameters.directStream === '1' &&
         !isBurned &&
-        listsCodec(target, 'videoCodec', version.video.codec);
+        isCodecListed(target, 'videoCodec', version.video.codec);
     const copiesAudio =
-        parameters.directStreamAudio === '1' && listsCodec(target, 'audioCodec', audioCodec);
+        parameters.directStreamAudio === '1' && isCodecListed(target, 'audioCodec', audioCodec);
     if (!copiesVideo && version.video.hdr === 'dv5') {
-        return refuse('dolbyVision');
+        return createRefusal('dolbyVision');
     }
 
     const media = {
@@ -116,7 +121,7 @@ function decideConversion(
         { streamType: 2, decision: copiesAudio ? 'copy' : 'transcode' },
         ...(isBurned ? [{ streamType: 3, decision: 'burn' }] : []),
     ];
-    return acceptConversion(media, streams, {
+    return createConversionDecision(media, streams, {
         parameters,
         rendition: selectHlsRendition(version.clip, audioIndex),
         segmentedSubtitle: isSegmented && subtitle ? subtitle.track : null,
@@ -130,12 +135,12 @@ export function decideVideoPlayback(
     parameters: Parameters,
 ): Decision {
     if (parameters.location !== 'lan' && !server.settings.hasRemotePass) {
-        return refuse('remotePass');
+        return createRefusal('remotePass');
     }
     if (parameters.directPlay !== '1') {
         return user.login.canTranscode
             ? decideConversion(server, user, version, parameters)
-            : refuse('transcoderDisabled');
+            : createRefusal('transcoderDisabled');
     }
 
     const hasSubtitle = server.getTrackSelection(user, version).subtitleStreamId !== null;
@@ -143,7 +148,7 @@ export function decideVideoPlayback(
         throw new HttpError(400);
     }
     if (!server.settings.allowsDirectPlay) {
-        return refuse('directPlay');
+        return createRefusal('directPlay');
     }
     // Plex approves direct play whatever the codecs and the bitrate.
     const media = { ...formatVideoMedia(version, null), Part: [{ decision: 'directplay' }] };
@@ -157,17 +162,17 @@ export function decideMusicPlayback(
     parameters: Parameters,
 ): Decision {
     if (!user.login.canTranscode) {
-        return refuse('transcoderDisabled');
+        return createRefusal('transcoderDisabled');
     }
     if (!findHlsTarget(parameters, 'musicProfile')) {
-        return refuse('missingTarget');
+        return createRefusal('missingTarget');
     }
     const media = {
         container: 'mpegts',
         audioCodec: 'aac',
         bitrate: Number(parameters.musicBitrate),
     };
-    return acceptConversion(media, [{ streamType: 2, decision: 'transcode' }], {
+    return createConversionDecision(media, [{ streamType: 2, decision: 'transcode' }], {
         parameters,
         rendition: track.audio.hlsRendition,
         segmentedSubtitle: null,

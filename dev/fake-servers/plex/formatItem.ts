@@ -7,7 +7,7 @@ import type { ServerState } from './ServerState';
 
 const LIST_GENRE_COUNT = 2;
 
-export function toEpochSeconds(timeMs: number): number {
+export function convertToEpochSeconds(timeMs: number): number {
     return Math.floor(timeMs / 1000);
 }
 
@@ -23,7 +23,7 @@ export function getImageFile(item: DemoItem, kind: string): string | null {
 
 function formatImagePath(item: DemoItem, kind: 'thumb' | 'art' | 'clearLogo'): string | undefined {
     return getImageFile(item, kind)
-        ? `/library/metadata/${item.id}/${kind}/${toEpochSeconds(item.addedAt)}`
+        ? `/library/metadata/${item.id}/${kind}/${convertToEpochSeconds(item.addedAt)}`
         : undefined;
 }
 
@@ -105,12 +105,12 @@ export function formatRow(item: DemoItem, user: UserState): Element {
         titleSort: titleSort === item.title ? undefined : titleSort,
         summary: item.overview ?? '',
         year: omitIfUnset(item.year),
-        addedAt: toEpochSeconds(item.addedAt),
+        addedAt: convertToEpochSeconds(item.addedAt),
         thumb: formatImagePath(item, 'thumb'),
         art: formatImagePath(item, 'art'),
         viewOffset: omitIfUnset(state.positionMs),
         viewCount: omitIfUnset(Math.max(state.playCount, Number(state.isWatched))),
-        lastViewedAt: omitIfUnset(toEpochSeconds(state.lastPlayedAt ?? 0)),
+        lastViewedAt: omitIfUnset(convertToEpochSeconds(state.lastPlayedAt ?? 0)),
         userRating: state.isFavorite ? 10 : undefined,
         Genre: omitIfEmpty(
             item.genres.slice(0, LIST_GENRE_COUNT).map(({ name }) => ({ tag: name })),

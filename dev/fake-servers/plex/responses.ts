@@ -2,16 +2,10 @@ import { STATUS_CODES } from 'node:http';
 
 import type { ErrorRequestHandler, Request, Response } from 'express';
 
+import { HttpError } from '../shared/HttpError';
 import { readQuery } from '../shared/requestLog';
 
 export type Element = Record<string, unknown>;
-
-/** Thrown by a route to respond with an error status. */
-export class HttpError extends Error {
-    constructor(readonly status: number) {
-        super(`Status ${status}`);
-    }
-}
 
 export function requireValue<Value>(value: Value | null | undefined, status: number): Value {
     if (value === null || value === undefined) {

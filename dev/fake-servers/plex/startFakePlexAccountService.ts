@@ -2,8 +2,8 @@ import { Router } from 'express';
 
 import { TEST_LOGINS, type TestLogin } from '../../testLogins';
 import { type FakeServer, type ListenOptions, startFakeServer } from '../shared/startFakeServer';
-import { type AccountState, createApiRoutes } from './account/apiRoutes';
-import { createApprovalPages } from './account/approvalPages';
+import { type AccountState, createApiRouter } from './account/apiRoutes';
+import { createApprovalRouter } from './account/approvalPages';
 import { type Pin, PinStore } from './account/PinStore';
 import { TokenIssuer } from './TokenIssuer';
 
@@ -28,8 +28,8 @@ export async function startFakePlexAccountService(
         settings: { publicAddressMatches: true, wrongPinStatus: 403 },
     };
     const router = Router();
-    router.use('/api/v2', createApiRoutes({ ...state, pins }));
-    router.use(createApprovalPages(pins));
+    router.use('/api/v2', createApiRouter({ ...state, pins }));
+    router.use(createApprovalRouter(pins));
     const listener = await startFakeServer(router, options);
 
     function requirePin(code: string): Pin {

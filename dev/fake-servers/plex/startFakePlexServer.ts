@@ -4,16 +4,17 @@ import { createDemoLibrary } from '../../demo-library/createDemoLibrary';
 import { findDemoItem } from '../../demo-library/items';
 import { TEST_LOGINS, type TestLogin } from '../../testLogins';
 import type { FakeMediaServer, FakeMediaServerOptions } from '../shared/FakeMediaServer';
+import { HttpError } from '../shared/HttpError';
 import { type FakeServer, startFakeServer } from '../shared/startFakeServer';
 import { findUserState } from '../shared/UserState';
-import { HttpError, sendContainer, sendHtmlError } from './responses';
-import { createFileRoutes } from './routes/files';
-import { createHubRoutes } from './routes/hubs';
-import { createMetadataRoutes } from './routes/metadata';
-import { createPlaylistRoutes } from './routes/playlists';
-import { createProgressRoutes } from './routes/progress';
-import { createSectionRoutes } from './routes/sections';
-import { createSegmentRoutes, createTranscoderRoutes } from './routes/transcoder';
+import { sendContainer, sendHtmlError } from './responses';
+import { createFileRouter } from './routes/files';
+import { createHubRouter } from './routes/hubs';
+import { createMetadataRouter } from './routes/metadata';
+import { createPlaylistRouter } from './routes/playlists';
+import { createProgressRouter } from './routes/progress';
+import { createSectionRouter } from './routes/sections';
+import { createSegmentRouter, createTranscoderRouter } from './routes/transcoder';
 import { type ServerSettings, ServerState } from './ServerState';
 import type { TokenIssuer } from './TokenIssuer';
 
@@ -48,7 +49,7 @@ function createRouter(server: ServerState): Router {
     const router = Router();
     const identity = { machineIdentifier: server.machineId, version: SERVER_VERSION };
     router.get('/identity', (_request, response) => sendContainer(response, identity));
-    router.use(createSegmentRoutes(server));
+    router.use(createSegmentRouter(server));
 
     router.use((request, _response, next) => {
         server.requireUser(request);
@@ -57,13 +58,13 @@ function createRouter(server: ServerState): Router {
     router.get('/', (_request, response) => {
         sendContainer(response, { ...identity, friendlyName: server.name });
     });
-    router.use(createSectionRoutes(server));
-    router.use(createMetadataRoutes(server));
-    router.use(createHubRoutes(server));
-    router.use(createPlaylistRoutes(server));
-    router.use(createProgressRoutes(server));
-    router.use(createFileRoutes(server));
-    router.use(createTranscoderRoutes(server));
+    router.use(createSectionRouter(server));
+    router.use(createMetadataRouter(server));
+    router.use(createHubRouter(server));
+    router.use(createPlaylistRouter(server));
+    router.use(createProgressRouter(server));
+    router.use(createFileRouter(server));
+    router.use(createTranscoderRouter(server));
     router.use((_request, _response, next) => next(new HttpError(404)));
     router.use(sendHtmlError);
     return router;

@@ -77,7 +77,7 @@ export type MusicNotice =
     | { type: 'listIncomplete' }
     | { type: 'queueFull' };
 
-export interface PlayOptions {
+export interface QueueStartOptions {
     title: string;
     /** The default is 0, or a random index with `isShuffled`. */
     startIndex?: number;
@@ -106,12 +106,12 @@ export interface MusicController {
     addNoticeListener(listener: (notice: MusicNotice) => void): () => void;
 
     /** Replaces the queue and plays it. */
-    playTracks(options: PlayOptions & { tracks: Track[] }): void;
+    playTracks(options: QueueStartOptions & { tracks: Track[] }): void;
     /**
      * Resolves once the first page plays; the other pages load afterwards. Rejects, and keeps the
      * queue, if the first page fails.
      */
-    playList(options: PlayOptions & TrackList): Promise<'started' | 'empty' | 'superseded'>;
+    playList(options: QueueStartOptions & TrackList): Promise<'started' | 'empty' | 'superseded'>;
     /** Adds all of the tracks or none. */
     addTracks(options: AddTracksOptions): 'added' | 'queueFull' | 'serverInactive';
     playEntry(index: number): void;

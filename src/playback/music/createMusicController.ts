@@ -13,7 +13,7 @@ import type {
     MusicDependencies,
     MusicNotice,
     MusicState,
-    PlayOptions,
+    QueueStartOptions,
     ServerQueue,
     TrackList,
 } from './MusicController';
@@ -94,7 +94,7 @@ export function createMusicController(dependencies: MusicDependencies): MusicCon
     }
 
     function replaceQueue(
-        options: PlayOptions & { tracks: Track[] },
+        options: QueueStartOptions & { tracks: Track[] },
         { isPlaying }: { isPlaying: boolean },
     ): void {
         const { title, tracks } = options;
@@ -118,7 +118,7 @@ export function createMusicController(dependencies: MusicDependencies): MusicCon
     }
 
     async function completeQueue(
-        list: PlayOptions & TrackList,
+        list: QueueStartOptions & TrackList,
         firstPage: FirstPage,
     ): Promise<void> {
         const generation = queueGeneration;

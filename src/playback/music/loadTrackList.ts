@@ -1,6 +1,6 @@
 import type { Track } from '@/domain/items';
 import { PAGE_SIZE, type PageRange } from '@/domain/library';
-import type { PlayOptions, TrackList } from './MusicController';
+import type { QueueStartOptions, TrackList } from './MusicController';
 import { MAX_QUEUE_LENGTH } from './queue';
 import { createSeed, shuffleValues } from './shuffle';
 
@@ -26,13 +26,13 @@ interface RemainingPagesOptions {
 }
 
 export function chooseStartIndex(
-    { startIndex, isShuffled }: PlayOptions,
+    { startIndex, isShuffled }: QueueStartOptions,
     trackCount: number,
 ): number {
     return startIndex ?? (isShuffled ? Math.floor(Math.random() * trackCount) : 0);
 }
 
-export async function fetchFirstPage(list: PlayOptions & TrackList): Promise<FirstPage> {
+export async function fetchFirstPage(list: QueueStartOptions & TrackList): Promise<FirstPage> {
     const knownCount = list.isShuffled
         ? (list.totalCount ?? (await list.fetchPage({ startIndex: 0, limit: 1 })).totalCount)
         : 0;

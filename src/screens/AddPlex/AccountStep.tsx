@@ -1,10 +1,10 @@
 import UserX from 'lucide-react-native/icons/user-x';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { type ReactNode, useCallback, useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { FormScreen } from '@/components/FormScreen';
 import { t } from '@/localisation';
 import { getAccount, type PlexAccount, type PlexUser } from '@/media-servers/plex/account/users';
+import { useHardwareBack } from '@/screens/navigation/useHardwareBack';
 import { AccountErrorState } from './AccountErrorState';
 import { HomeUserGrid } from './HomeUserGrid';
 import { HomeUserStep } from './HomeUserStep';
@@ -25,13 +25,7 @@ function UserChoice({ account, title, ...stepProps }: UserChoiceProps): ReactNod
     const [selectedUser, setSelectedUser] = useState<PlexUser | null>(null);
 
     // Android's Back returns to the users, like the back button, and so keeps the approval.
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            setSelectedUser(null);
-            return selectedUser !== null;
-        });
-        return () => subscription.remove();
-    }, [selectedUser]);
+    useHardwareBack(selectedUser && (() => setSelectedUser(null)));
 
     if (savedServer ? savedServer.userId === user.id : homeUsers.length === 0) {
         return <ServerStep {...stepProps} user={user} />;
@@ -39,13 +33,13 @@ function UserChoice({ account, title, ...stepProps }: UserChoiceProps): ReactNod
 
     const homeUser = selectedUser ?? homeUsers.find(({ id }) => id === savedServer?.userId);
     if (homeUser) {
-        const leaveUser = savedServer ? onBack : () => setSelectedUser(null);
+        const closeUserStep = savedServer ? onBack : () => setSelectedUser(null);
         return (
             <HomeUserStep
                 {...stepProps}
                 accountToken={user.accountToken}
                 homeUser={homeUser}
-                onBack={leaveUser}
+                onBack={closeUserStep}
             />
         );
     }

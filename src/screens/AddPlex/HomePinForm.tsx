@@ -41,7 +41,7 @@ export function HomePinForm({ verifyPin, onSignInAgain }: HomePinFormProps): Rea
 
     async function submitPin(digits: string): Promise<void> {
         const result = await verifyPin(digits).then(
-            isRight => (isRight ? null : 'wrongPin'),
+            isCorrect => (isCorrect ? null : 'wrongPin'),
             getErrorKind,
         );
         if (result !== null) {

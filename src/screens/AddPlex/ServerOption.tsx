@@ -6,10 +6,9 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { StatusDot } from '@/components/StatusDot';
-import { Text } from '@/components/Text';
 import { t } from '@/localisation';
 import type { PlexResource } from '@/media-servers/plex/account/mapResource';
+import { ServerStatusLine } from '@/screens/shared/servers/ServerStatusLine';
 import { SCREEN_MARGIN, SPACING, ROW_INSET } from '@/theme/layout';
 import { isReachable, type ProbeResult } from './useServerProbes';
 
@@ -18,16 +17,6 @@ const ROW_HEIGHT = 80;
 // The highlight extends into the form's side margins.
 const Row = styled(ListRow)`
     margin: 0 ${ROW_INSET - SCREEN_MARGIN}px;
-`;
-
-const StatusLine = styled.View`
-    flex-direction: row;
-    align-items: center;
-    gap: 6px;
-`;
-
-const StatusText = styled(Text)`
-    flex-shrink: 1;
 `;
 
 const RetryButton = styled(Button)`
@@ -95,12 +84,7 @@ export function ServerOption({
                 )
             }
         >
-            <StatusLine>
-                <StatusDot status={isOnline ? 'online' : probeResult} />
-                <StatusText variant="footnote" color="textSecondary">
-                    {status}
-                </StatusText>
-            </StatusLine>
+            <ServerStatusLine status={isOnline ? 'online' : probeResult} text={status} />
         </Row>
     );
 }

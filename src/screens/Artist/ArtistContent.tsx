@@ -41,6 +41,54 @@ const Biography = styled.View`
     padding: 0 ${SCREEN_MARGIN}px;
 `;
 
+interface TopTracksProps {
+    artistName: string;
+    tracks: Track[];
+    onOpenMenu(track: Track): void;
+}
+
+function TopTracks({ artistName, tracks, onOpenMenu }: TopTracksProps): ReactNode {
+    const { playTracks } = usePlayMusic();
+
+    return (
+        <Section>
+            <SectionHeader title={t('music.topTracks')} />
+            {tracks.map((track, startIndex) => (
+                <TrackRow
+                    key={track.id}
+                    track={track}
+                    subtitle={track.albumTitle}
+                    onPress={() => playTracks({ title: artistName, tracks, startIndex })}
+                    onOpenMenu={onOpenMenu}
+                />
+            ))}
+        </Section>
+    );
+}
+
+function AlbumCarousel({ albums }: { albums: Album[] }): ReactNode {
+    const isOffline = useIsOffline();
+    const openItem = useOpenItem();
+
+    return (
+        <Section>
+            <SectionHeader title={t('music.albums')} />
+            <Carousel
+                items={albums}
+                getKey={album => album.id}
+                renderItem={album => (
+                    <MediaCard
+                        item={album}
+                        caption={joinParts([album.year])}
+                        isOffline={isOffline}
+                        onPress={() => openItem({ type: 'album', id: album.id })}
+                    />
+                )}
+            />
+        </Section>
+    );
+}
+
 interface ArtistContentProps {
     detail: ItemDetail;
     albums: Album[];
@@ -59,9 +107,7 @@ export function ArtistContent({
     const { totalCount } = topTracks;
     const navigation = useNavigation();
     const client = useActiveClient();
-    const isOffline = useIsOffline();
-    const openItem = useOpenItem();
-    const { playList, playTracks } = usePlayMusic();
+    const { playList } = usePlayMusic();
     const artistMenu = useSheet();
     const [menuTrack, setMenuTrack] = useState<Track | null>(null);
     const fetchPage: FetchTrackPage = ({ music }, range) => music.getArtistTracks(id, range);
@@ -114,42 +160,13 @@ export function ArtistContent({
                     />
                 )}
                 {topTracks.items.length > 0 && (
-                    <Section>
-                        <SectionHeader title={t('music.topTracks')} />
-                        {topTracks.items.map((track, index) => (
-                            <TrackRow
-                                key={track.id}
-                                track={track}
-                                subtitle={track.albumTitle}
-                                onPress={() =>
-                                    playTracks({
-                                        title,
-                                        tracks: topTracks.items,
-                                        startIndex: index,
-                                    })
-                                }
-                                onOpenMenu={setMenuTrack}
-                            />
-                        ))}
-                    </Section>
+                    <TopTracks
+                        artistName={title}
+                        tracks={topTracks.items}
+                        onOpenMenu={setMenuTrack}
+                    />
                 )}
-                {albums.length > 0 && (
-                    <Section>
-                        <SectionHeader title={t('music.albums')} />
-                        <Carousel
-                            items={albums}
-                            getKey={album => album.id}
-                            renderItem={album => (
-                                <MediaCard
-                                    item={album}
-                                    caption={joinParts([album.year])}
-                                    isOffline={isOffline}
-                                    onPress={() => openItem({ type: 'album', id: album.id })}
-                                />
-                            )}
-                        />
-                    </Section>
-                )}
+                {albums.length > 0 && <AlbumCarousel albums={albums} />}
                 {overview ? (
                     <Section>
                         <SectionHeader title={t('music.about')} />

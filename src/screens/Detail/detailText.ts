@@ -2,7 +2,7 @@ import type { CastMember, Episode, ItemDetail } from '@/domain/items';
 import type { AudioStreamTrack } from '@/domain/mediaVersion';
 import { isInProgress } from '@/domain/progress';
 import { t } from '@/localisation';
-import { formatRuntime, formatTimeLeft } from '@/localisation/formatDuration';
+import { formatKnownRuntime, formatTimeLeft } from '@/localisation/formatDuration';
 import { formatEpisodeCode, joinParts } from '@/localisation/formatItem';
 import { formatCount } from '@/localisation/formatNumber';
 import { formatAudioTrack, formatTrackName } from '@/localisation/formatTrack';
@@ -10,10 +10,6 @@ import { formatAudioTrack, formatTrackName } from '@/localisation/formatTrack';
 /** Keeps the facts and the rating on one line of a small phone. */
 const MAX_GENRE_TEXT_LENGTH = 18;
 const MAX_ACTOR_COUNT = 20;
-
-function formatKnownRuntime(durationMs: number): string | null {
-    return durationMs > 0 ? formatRuntime(durationMs) : null;
-}
 
 function formatGenres(genres: string[]): string | undefined {
     const firstTwo = genres.slice(0, 2).join(', ');

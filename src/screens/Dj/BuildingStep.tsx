@@ -14,9 +14,9 @@ import type { DjRequest } from '@/dj/DjRequest';
 import type { ImagePath } from '@/domain/items';
 import { t } from '@/localisation';
 import { formatCount } from '@/localisation/formatNumber';
+import { useHardwareBack } from '@/screens/navigation/useHardwareBack';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { CoverFan } from './CoverFan';
-import { useHardwareBack } from './useHardwareBack';
 
 /** Cancel appears where Build was, so the second tap of a double tap would land on it. */
 const DOUBLE_TAP_INTERVAL_MS = 300;

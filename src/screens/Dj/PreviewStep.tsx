@@ -15,6 +15,7 @@ import { createPlaylistName } from '@/dj/prompt';
 import type { Track } from '@/domain/items';
 import { t } from '@/localisation';
 import { formatClockTime } from '@/localisation/formatDuration';
+import { useHardwareBack } from '@/screens/navigation/useHardwareBack';
 import { tracksQuery } from '@/store/api/library';
 import { useServerQuery } from '@/store/api/useServerQuery';
 import type { DjResult } from '@/store/dj';
@@ -24,7 +25,6 @@ import { usePlayMusic } from '../shared/music/usePlayMusic';
 import { useIsOnline } from '../shared/servers/ActiveServerContext';
 import { PreviewHeader } from './PreviewHeader';
 import { SavePlaylistSheet } from './SavePlaylistSheet';
-import { useHardwareBack } from './useHardwareBack';
 
 const TITLE_REVEAL_OFFSET = 8;
 

@@ -15,8 +15,8 @@ interface AppThemeProps {
 }
 
 export function AppTheme({ appearance, children }: AppThemeProps): ReactNode {
-    const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-    const scheme = appearance === 'system' ? systemScheme : appearance;
+    const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const scheme = appearance === 'system' ? deviceScheme : appearance;
 
     return (
         <ThemeProvider theme={THEMES[scheme]}>

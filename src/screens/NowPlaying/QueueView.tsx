@@ -29,7 +29,7 @@ const Titles = styled.View`
     column-gap: ${SPACING.xs}px;
 `;
 
-const ClearButton = styled(Touchable)`
+const ClearQueueButton = styled(Touchable)`
     min-width: ${MIN_TOUCH_SIZE}px;
     min-height: ${MIN_TOUCH_SIZE}px;
     align-items: flex-end;
@@ -69,12 +69,12 @@ export function QueueView({ queue }: { queue: Queue }): ReactNode {
                     </Text>
                     <QueueTotals entries={queue.entries} />
                 </Titles>
-                <ClearButton
+                <ClearQueueButton
                     aria-label={t('nowPlaying.queue.clearLabel')}
                     onPress={clearDialog.open}
                 >
                     <Text variant="rowTitle">{t('nowPlaying.queue.clear')}</Text>
-                </ClearButton>
+                </ClearQueueButton>
             </Header>
             <ListFrame
                 testID="queue"

@@ -1,20 +1,21 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { BlurredArtwork } from '@/components/BlurredArtwork';
 import { t } from '@/localisation';
 import type { ServerQueue } from '@/playback/music/MusicController';
+import { useHardwareBack } from '@/screens/navigation/useHardwareBack';
 import { lyricsQuery } from '@/store/api/music';
 import { useServerQuery } from '@/store/api/useServerQuery';
 import { useAppSelector } from '@/store/hooks';
 import { selectQueue } from '@/store/music-queue';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
-import { useCurrentTrack } from '../shared/music/useMusicState';
+import { useCurrentQueueTrack } from '../shared/music/useMusicState';
 import { BottomFade } from './BottomFade';
 import { CoverView } from './CoverView';
 import { LyricsView } from './LyricsView';
@@ -76,23 +77,13 @@ function NowPlayingContent({
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
     const margin = useSideMargin();
-    const track = useCurrentTrack();
+    const track = useCurrentQueueTrack();
     const route = useAudioRoute();
     const lyrics = useServerQuery(lyricsQuery, track?.id ?? skipToken);
     const [view, setView] = useState<ViewName>('cover');
     const goBack = view === 'cover' ? slide.dismiss : () => setView('cover');
 
-    const handleBackPress = useEffectEvent(() => {
-        goBack();
-        return true;
-    });
-
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-            handleBackPress(),
-        );
-        return () => subscription.remove();
-    }, []);
+    useHardwareBack(goBack);
 
     function toggleView(name: ViewName): void {
         setView(view === name ? 'cover' : name);

@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, StatusBar } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StatusBar } from 'react-native';
 import styled from 'styled-components/native';
 import { DarkTheme } from '@/components/DarkTheme';
 import type { VideoRequest } from '@/playback/video/VideoController';
+import { useHardwareBack } from '@/screens/navigation/useHardwareBack';
 import type { ScreenProps } from '../navigation/types';
 import { useOpenItem } from '../navigation/useOpenItem';
 import { Playback } from './components/Playback';
@@ -19,18 +20,9 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
     const [viewOptions, setViewOptions] = useState(DEFAULT_VIEW_OPTIONS);
 
     // Movies and episodes share the Detail route.
-    const closePlayer = useCallback(
-        () => openItem({ type: 'movie', id: request.itemId }),
-        [openItem, request.itemId],
-    );
+    const closePlayer = (): void => openItem({ type: 'movie', id: request.itemId });
 
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            closePlayer();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [closePlayer]);
+    useHardwareBack(closePlayer);
 
     return (
         <DarkTheme>

@@ -37,7 +37,7 @@ export function PlaylistMenu({ sheet, playlist, trackCount }: PlaylistMenuProps)
     const nameSheet = useSheet();
     const deleteDialog = useSheet();
 
-    async function deleteAndLeave(): Promise<void> {
+    async function deleteAndGoBack(): Promise<void> {
         const isDeleted = await runAction(
             () => dispatch(deletePlaylist(serverId, id)),
             t('music.toasts.playlistDeleted'),
@@ -86,7 +86,7 @@ export function PlaylistMenu({ sheet, playlist, trackCount }: PlaylistMenuProps)
                 title={t('music.playlists.deleteTitle', { title })}
                 message={t('music.playlists.deleteMessage')}
                 confirmLabel={t('music.playlists.delete')}
-                onConfirm={() => deleteDialog.close(deleteAndLeave)}
+                onConfirm={() => deleteDialog.close(deleteAndGoBack)}
             />
         </>
     );

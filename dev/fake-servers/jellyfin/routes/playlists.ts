@@ -2,9 +2,9 @@ import { Router } from 'express';
 
 import { getItemsOfType, getLeaves } from '../../../demo-library/items';
 import type { DemoTrack } from '../../../demo-library/model';
+import { HttpError } from '../../shared/HttpError';
 import type { DemoPlaylist } from '../../shared/UserState';
 import { formatId, parseId } from '../formats';
-import { HttpError } from '../HttpError';
 import { mapItem, mapPage } from '../mapItem';
 import { readBody } from '../Query';
 import {

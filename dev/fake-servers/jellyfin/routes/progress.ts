@@ -2,9 +2,9 @@ import { type Request, Router } from 'express';
 
 import { isVideo } from '../../../demo-library/items';
 import type { DemoItem, DemoVideo } from '../../../demo-library/model';
+import { HttpError } from '../../shared/HttpError';
 import type { UserState } from '../../shared/UserState';
 import { parseId, parseTicksAsMs } from '../formats';
-import { HttpError } from '../HttpError';
 import { readBody } from '../Query';
 import { authorizeRequest } from '../RequestContext';
 import type { ServerState } from '../ServerState';

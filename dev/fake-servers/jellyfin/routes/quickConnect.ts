@@ -2,9 +2,9 @@ import { randomInt } from 'node:crypto';
 
 import express, { Router } from 'express';
 
+import { HttpError } from '../../shared/HttpError';
 import type { UserState } from '../../shared/UserState';
 import { requireDeviceId } from '../authorization';
-import { HttpError } from '../HttpError';
 import { Query, readBody } from '../Query';
 import { requireFound } from '../RequestContext';
 import { createRandomId, type QuickConnectRequest, type ServerState } from '../ServerState';

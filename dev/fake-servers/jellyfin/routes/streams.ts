@@ -3,8 +3,8 @@ import { type Request, Router } from 'express';
 import type { DemoAudioFile, HlsRendition } from '../../../demo-library/model';
 import { createSrtText, createWebVttText } from '../../../demo-library/subtitles';
 import { HLS_CONTENT_TYPE, sendHlsPlaylist, sendHlsSegment } from '../../shared/hls';
+import { HttpError } from '../../shared/HttpError';
 import { selectHlsRendition, sendDemoFile } from '../../shared/media';
-import { HttpError } from '../HttpError';
 import { listStreams } from '../mediaSources';
 import { Query } from '../Query';
 import {

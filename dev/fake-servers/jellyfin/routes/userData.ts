@@ -1,9 +1,9 @@
 import { type RequestHandler, Router } from 'express';
 
 import { getLeaves, isVideo } from '../../../demo-library/items';
+import { HttpError } from '../../shared/HttpError';
 import type { UserState } from '../../shared/UserState';
 import { parseTicksAsMs } from '../formats';
-import { HttpError } from '../HttpError';
 import { readBody } from '../Query';
 import { authorizeRequest, requireItem } from '../RequestContext';
 import type { JellyfinItem, ServerState } from '../ServerState';

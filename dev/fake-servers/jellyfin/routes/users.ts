@@ -1,9 +1,9 @@
 import { Router } from 'express';
 
+import { HttpError } from '../../shared/HttpError';
 import type { UserState } from '../../shared/UserState';
 import { requireDeviceId, requireSession } from '../authorization';
 import { formatId } from '../formats';
-import { HttpError } from '../HttpError';
 import { readBody } from '../Query';
 import type { ServerState } from '../ServerState';
 

@@ -103,7 +103,7 @@ const PLAYER_RESOURCE = {
 };
 
 /** The routes under `/api/v2`. */
-export function createApiRoutes({ pins, tokens, servers, settings }: AccountState): Router {
+export function createApiRouter({ pins, tokens, servers, settings }: AccountState): Router {
     const router = Router();
 
     function requireLogin(request: Request, allowedLogins = ALL_LOGINS): TestLogin {

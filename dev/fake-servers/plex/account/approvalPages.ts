@@ -51,7 +51,7 @@ function approvePin(request: Request, response: Response, pin: Pin | undefined):
 }
 
 /** `/auth` approves only strong PINs, and `/link` only short ones. */
-export function createApprovalPages(pins: PinStore): Router {
+export function createApprovalRouter(pins: PinStore): Router {
     const router = Router();
     router.use(express.urlencoded());
 

@@ -2,6 +2,7 @@ import { Router } from 'express';
 
 import type { DemoLyricLine } from '../../../demo-library/model';
 import { createSrtText } from '../../../demo-library/subtitles';
+import { HttpError } from '../../shared/HttpError';
 import { getSceneFile, sendDemoFile } from '../../shared/media';
 import { readQuery } from '../../shared/requestLog';
 import type { UserState } from '../../shared/UserState';
@@ -9,7 +10,6 @@ import { getImageFile } from '../formatItem';
 import { getPartIdOfStream, listAudioStreams, listSubtitleStreams } from '../formatMedia';
 import {
     type Element,
-    HttpError,
     omitIfUnset,
     readPlexField,
     requireValue,
@@ -29,7 +29,7 @@ function requireStreamId(streams: { id: number }[], text: string): number {
 }
 
 /** Media files, their streams, and artwork. */
-export function createFileRoutes(server: ServerState): Router {
+export function createFileRouter(server: ServerState): Router {
     const router = Router();
 
     function findImageFile(url: string, user: UserState): string | null | undefined {

@@ -2,11 +2,12 @@ import { Router } from 'express';
 
 import { foldText, getItemsOfType, isVideo } from '../../../demo-library/items';
 import type { DemoItem, DemoVideo } from '../../../demo-library/model';
+import { HttpError } from '../../shared/HttpError';
 import { readQuery } from '../../shared/requestLog';
 import type { UserState } from '../../shared/UserState';
 import { findOnDeck } from '../findOnDeck';
 import { formatRow } from '../formatItem';
-import { HttpError, omitIfEmpty, sendContainer, sendRows } from '../responses';
+import { omitIfEmpty, sendContainer, sendRows } from '../responses';
 import type { ServerState } from '../ServerState';
 
 const SEARCH_HUB_TYPES = ['track', 'show', 'actor', 'album', 'movie', 'artist', 'episode'];
@@ -30,7 +31,7 @@ function listContinueWatching(items: DemoItem[], user: UserState): DemoVideo[] {
     return [...playTimes].sort(([, first], [, second]) => second - first).map(([video]) => video);
 }
 
-export function createHubRoutes(server: ServerState): Router {
+export function createHubRouter(server: ServerState): Router {
     const router = Router();
     let foldedTitles: string[] | null = null;
 

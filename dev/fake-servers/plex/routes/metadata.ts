@@ -18,7 +18,7 @@ function formatIncludes(item: DemoItem, query: Record<string, string>, user: Use
     return onDeck ? { OnDeck: { Metadata: formatRow(onDeck.episode, user) } } : {};
 }
 
-export function createMetadataRoutes(server: ServerState): Router {
+export function createMetadataRouter(server: ServerState): Router {
     const router = Router();
 
     router.get('/library/metadata/:ids', (request, response) => {

@@ -2,10 +2,11 @@ import { type Request, Router } from 'express';
 
 import { getItemsOfType } from '../../../demo-library/items';
 import type { DemoTrack } from '../../../demo-library/model';
+import { HttpError } from '../../shared/HttpError';
 import { readQuery } from '../../shared/requestLog';
 import type { DemoPlaylist } from '../../shared/UserState';
-import { formatRow, toEpochSeconds } from '../formatItem';
-import { type Element, HttpError, omitIfUnset, requireValue, sendRows } from '../responses';
+import { formatRow, convertToEpochSeconds } from '../formatItem';
+import { type Element, omitIfUnset, requireValue, sendRows } from '../responses';
 import type { ServerState } from '../ServerState';
 
 function formatPlaylist({ id, title, addedAt, entries }: DemoPlaylist): Element {
@@ -20,11 +21,11 @@ function formatPlaylist({ id, title, addedAt, entries }: DemoPlaylist): Element 
         composite: firstEntry && `/playlists/${id}/composite/${firstEntry.id}`,
         leafCount: entries.length,
         duration: omitIfUnset(entries.reduce((sum, { track }) => sum + track.durationMs, 0)),
-        addedAt: toEpochSeconds(addedAt),
+        addedAt: convertToEpochSeconds(addedAt),
     };
 }
 
-export function createPlaylistRoutes(server: ServerState): Router {
+export function createPlaylistRouter(server: ServerState): Router {
     const router = Router();
 
     function requirePlaylist(request: Request): DemoPlaylist {

@@ -2,9 +2,10 @@ import { type Request, Router } from 'express';
 
 import { getLeaves, isVideo } from '../../../demo-library/items';
 import type { DemoItem } from '../../../demo-library/model';
+import { HttpError } from '../../shared/HttpError';
 import { readQuery } from '../../shared/requestLog';
 import type { UserState } from '../../shared/UserState';
-import { HttpError, readPlexField, sendContainer } from '../responses';
+import { readPlexField, sendContainer } from '../responses';
 import type { ServerState } from '../ServerState';
 
 const TIMELINE_STATES = ['playing', 'paused', 'buffering', 'stopped'];
@@ -23,7 +24,7 @@ function readInteger(text: string | undefined): number {
     return Number(text);
 }
 
-export function createProgressRoutes(server: ServerState): Router {
+export function createProgressRouter(server: ServerState): Router {
     const router = Router();
 
     function requireKeyItem(request: Request): DemoItem {

@@ -20,7 +20,7 @@ function countFirstCharacters(items: DemoItem[]): Element[] {
     return [...counts].map(([title, size]) => ({ title, size, key: encodeURIComponent(title) }));
 }
 
-export function createSectionRoutes(server: ServerState): Router {
+export function createSectionRouter(server: ServerState): Router {
     const router = Router();
 
     function queryItems(request: Request): DemoItem[] {

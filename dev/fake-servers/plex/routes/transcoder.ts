@@ -4,9 +4,10 @@ import { VIDEO_DURATION_MS } from '../../../demo-library/clips';
 import { isVideo } from '../../../demo-library/items';
 import { createWebVttText } from '../../../demo-library/subtitles';
 import { HLS_CONTENT_TYPE, sendHlsPlaylist, sendHlsSegment } from '../../shared/hls';
+import { HttpError } from '../../shared/HttpError';
 import { readQuery } from '../../shared/requestLog';
 import { type Decision, decideMusicPlayback, decideVideoPlayback } from '../decidePlayback';
-import { HttpError, readPlexField, requireValue, sendContainer } from '../responses';
+import { readPlexField, requireValue, sendContainer } from '../responses';
 import type { ServerState, Transcode } from '../ServerState';
 
 const BASE_PATH = '/:mediaType/\\:/transcode/universal';
@@ -49,7 +50,7 @@ function decidePlayback(server: ServerState, request: Request): Decision {
     throw new HttpError(400);
 }
 
-export function createTranscoderRoutes(server: ServerState): Router {
+export function createTranscoderRouter(server: ServerState): Router {
     const router = Router();
 
     function readSession(request: Request): string {
@@ -95,7 +96,7 @@ export function createTranscoderRoutes(server: ServerState): Router {
 }
 
 /** The files of a running transcode. Their URLs have no token; the session id stands in for it. */
-export function createSegmentRoutes(server: ServerState): Router {
+export function createSegmentRouter(server: ServerState): Router {
     const router = Router();
 
     router.get(`${BASE_PATH}/session/:session/base/:fileName`, (request: Request, response) => {

@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import { useIsLargeText } from '@/components/useIsLargeText';
 import type { Episode } from '@/domain/items';
 import { t } from '@/localisation';
-import { formatRuntime } from '@/localisation/formatDuration';
+import { formatKnownRuntime } from '@/localisation/formatDuration';
 import { formatEpisodeCode, joinParts } from '@/localisation/formatItem';
 import { NEXT_EPISODE_COUNTDOWN_MS } from '@/playback/video/markers';
 import { RADIUS, SPACING } from '@/theme/layout';
@@ -121,7 +121,7 @@ export function NextEpisodeCountdown({ episode, onCancel }: NextEpisodeCountdown
                                         <Text variant="footnote" color="textSecondary">
                                             {joinParts([
                                                 formatEpisodeCode(episode),
-                                                durationMs > 0 && formatRuntime(durationMs),
+                                                formatKnownRuntime(durationMs),
                                             ])}
                                         </Text>
                                     </Lines>

@@ -14,7 +14,7 @@ import { formatClockTime } from '@/localisation/formatDuration';
 import { formatVersionName } from '@/localisation/formatVideo';
 import type { PlaybackFailure } from '@/playback/video/playbackSession';
 import { findAlternativeVersion } from '@/playback/video/alternatives';
-import { usePlaybackConditions } from '../../shared/playback/usePlaybackChoice';
+import { usePlaybackConditions } from '../../shared/playback/usePlaybackConditions';
 import { useActiveServer } from '../../shared/servers/ActiveServerContext';
 import { useLowerQuality } from '../hooks/useLowerQuality';
 import { usePlayer, usePosition } from '../PlayerContext';

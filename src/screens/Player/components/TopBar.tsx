@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { VideoItem } from '@/domain/items';
 import { t } from '@/localisation';
-import { formatRuntime } from '@/localisation/formatDuration';
+import { formatKnownRuntime } from '@/localisation/formatDuration';
 import { formatItemCaption, formatItemTitle, joinParts } from '@/localisation/formatItem';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { FADE } from '../layers';
@@ -30,9 +30,8 @@ const Titles = styled.View`
 `;
 
 function formatCaption(item: VideoItem): string {
-    const { durationMs } = item.progress;
-    const hasRuntime = item.type === 'movie' && durationMs > 0;
-    return joinParts([formatItemCaption(item), hasRuntime && formatRuntime(durationMs)]);
+    const runtime = item.type === 'movie' && formatKnownRuntime(item.progress.durationMs);
+    return joinParts([formatItemCaption(item), runtime]);
 }
 
 interface TopBarProps {

@@ -23,7 +23,7 @@ import { ClearQueueDialog } from './ClearQueueDialog';
 import { PlayPauseButton } from './PlayPauseButton';
 import { formatTrackTitle } from './trackLabels';
 import { TrackTitles } from './TrackTitles';
-import { useCurrentTrack, useMusicController, useMusicState } from './useMusicState';
+import { useCurrentQueueTrack, useMusicController, useMusicState } from './useMusicState';
 import { useTrackRowHeight } from './useTrackRowHeight';
 
 const CORNER_RADIUS = 14;
@@ -85,7 +85,7 @@ export function MiniPlayerBar(): ReactNode {
     const { colors, shadows } = useTheme();
     const navigation = useNavigation<RootNavigation>();
     const controller = useMusicController();
-    const track = useCurrentTrack();
+    const track = useCurrentQueueTrack();
     const isOnline = useIsOnline();
     const height = useTrackRowHeight();
     const clearDialog = useSheet();

@@ -1,7 +1,7 @@
 import type { Track } from '@/domain/items';
 import { t } from '@/localisation';
 import { formatAudioBadge } from '@/localisation/formatAudio';
-import { formatRuntime } from '@/localisation/formatDuration';
+import { formatKnownRuntime } from '@/localisation/formatDuration';
 import { joinParts } from '@/localisation/formatItem';
 import { formatCount, formatNumber } from '@/localisation/formatNumber';
 import { MAX_QUEUE_LENGTH } from '@/playback/music/queue';
@@ -21,10 +21,7 @@ export function formatTrackBadge({ file }: Track): string | null {
 
 /** For example "7 tracks · 42 min". */
 export function formatTrackTotals(trackCount: number, durationMs: number | null): string {
-    return joinParts([
-        formatCount('track', trackCount),
-        durationMs ? formatRuntime(durationMs) : null,
-    ]);
+    return joinParts([formatCount('track', trackCount), formatKnownRuntime(durationMs)]);
 }
 
 export function formatQueueLimit(): string {

@@ -23,7 +23,7 @@ export function useLoadedTrack(trackId: string | null): Track | null | undefined
 }
 
 /** Undefined without a queue and while the track loads; null if the server no longer has it. */
-export function useCurrentTrack(): Track | null | undefined {
+export function useCurrentQueueTrack(): Track | null | undefined {
     const controller = useMusicController();
     const trackId = useAppSelector(selectCurrentTrackId);
     const track = useLoadedTrack(trackId);

@@ -5,7 +5,7 @@ import type { Track } from '@/domain/items';
 import type { Library, Page, PageRange } from '@/domain/library';
 import { t } from '@/localisation';
 import type { MediaServerClient } from '@/media-servers/MediaServerClient';
-import type { PlayOptions } from '@/playback/music/MusicController';
+import type { QueueStartOptions } from '@/playback/music/MusicController';
 import type { RootNavigation } from '@/screens/navigation/types';
 import { fetchLibraryTracks } from '@/store/api/music';
 import { useActiveClient } from '../servers/ActiveServerContext';
@@ -14,14 +14,14 @@ import { useRunAction } from './useRunAction';
 
 export type FetchTrackPage = (client: MediaServerClient, range: PageRange) => Promise<Page<Track>>;
 
-interface PlayListOptions extends PlayOptions {
+interface PlayListOptions extends QueueStartOptions {
     fetchPage: FetchTrackPage;
     totalCount?: number;
 }
 
 /** Without a `startIndex`, which a tapped row gives, each function also opens Now Playing. */
 interface PlayMusic {
-    playTracks(options: PlayOptions & { tracks: Track[] }): void;
+    playTracks(options: QueueStartOptions & { tracks: Track[] }): void;
     /** Never rejects: a failure shows a toast. */
     playList(options: PlayListOptions): Promise<void>;
     shuffleLibrary(library: Library): Promise<void>;
@@ -38,13 +38,13 @@ export function usePlayMusic(): PlayMusic {
     const [pendingCount, setPendingCount] = useState(0);
 
     const actions = useMemo(() => {
-        function openNowPlaying({ startIndex }: PlayOptions): void {
+        function openNowPlaying({ startIndex }: QueueStartOptions): void {
             if (startIndex === undefined && navigation.isFocused()) {
                 navigation.navigate('NowPlaying');
             }
         }
 
-        function playTracks(options: PlayOptions & { tracks: Track[] }): void {
+        function playTracks(options: QueueStartOptions & { tracks: Track[] }): void {
             if (options.tracks.length > 0) {
                 controller.playTracks(options);
                 openNowPlaying(options);

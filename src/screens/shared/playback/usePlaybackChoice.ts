@@ -1,14 +1,8 @@
-import { useEffect, useState } from 'react';
-import type { DeviceCapabilities } from '@/domain/deviceCapabilities';
+import { useState } from 'react';
 import { isVideoItem, type ItemDetail, type VideoItem } from '@/domain/items';
 import type { AudioStreamTrack, MediaVersion, SubtitleStreamTrack } from '@/domain/mediaVersion';
 import type { PlaybackDecision } from '@/domain/playback';
-import { usePlatform } from '@/platform/PlatformContext';
-import {
-    decidePlaybackMode,
-    type PlaybackConditions,
-    type PlaybackSelection,
-} from '@/playback/decidePlaybackMode';
+import { decidePlaybackMode, type PlaybackSelection } from '@/playback/decidePlaybackMode';
 import { resolveSelection, selectTracks } from '@/playback/resolveSelection';
 import {
     createAudioPreference,
@@ -16,12 +10,10 @@ import {
     getPreferenceKey,
     type TrackPreference,
 } from '@/playback/trackPreference';
-import { selectConnectionType } from '@/store/connections';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectSettings } from '@/store/settings';
 import { selectTrackPreference, trackChosen } from '@/store/track-preferences';
-import { getPlaybackConditions } from '@/store/video/getPlaybackConditions';
-import { useActiveClient, useActiveServer } from '../servers/ActiveServerContext';
+import { useActiveServer } from '../servers/ActiveServerContext';
+import { usePlaybackConditions } from './usePlaybackConditions';
 
 export interface PlaybackChoice {
     item: VideoItem;
@@ -34,24 +26,6 @@ export interface PlaybackChoice {
     selectVersion(version: MediaVersion): void;
     selectAudioTrack(track: AudioStreamTrack): void;
     selectSubtitleTrack(track: SubtitleStreamTrack | null): void;
-}
-
-/** Null until the device has reported its capabilities. */
-export function usePlaybackConditions(): PlaybackConditions | null {
-    const { getDeviceCapabilities } = usePlatform();
-    const server = useActiveServer();
-    const client = useActiveClient();
-    const settings = useAppSelector(selectSettings);
-    const verifiedType = useAppSelector(state => selectConnectionType(state, server.id));
-    const [capabilities, setCapabilities] = useState<DeviceCapabilities | null>(null);
-
-    useEffect(() => {
-        void getDeviceCapabilities().then(setCapabilities);
-    }, [getDeviceCapabilities]);
-
-    const lastType = server.addresses.find(({ url }) => url === server.activeUrl)?.type;
-    const connectionType = verifiedType ?? lastType ?? 'remote';
-    return capabilities && getPlaybackConditions(client, capabilities, connectionType, settings);
 }
 
 /** The version and tracks that Play would use. Null until they are known, and without a version. */

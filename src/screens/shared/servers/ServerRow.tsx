@@ -5,8 +5,6 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { StatusDot } from '@/components/StatusDot';
-import { Text } from '@/components/Text';
 import type { ConnectionType, Server, ServerStatus } from '@/domain/server';
 import { t } from '@/localisation';
 import { formatElapsedTime } from '@/localisation/formatDuration';
@@ -15,18 +13,9 @@ import { selectConnectionType } from '@/store/connections';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveServerId } from '@/store/servers';
 import { SPACING } from '@/theme/layout';
+import { ServerStatusLine } from './ServerStatusLine';
 import { useReconnect } from './useReconnect';
 import { useServerReachability } from './useServerReachability';
-
-const StatusLine = styled.View`
-    flex-direction: row;
-    align-items: center;
-    gap: 6px;
-`;
-
-const StatusText = styled(Text)`
-    flex-shrink: 1;
-`;
 
 const Action = styled(Button)`
     margin-right: ${SPACING.xs}px;
@@ -85,15 +74,7 @@ export function ServerRow({ server, onPress, onSignInAgain }: ServerRowProps): R
             action={action && <Action variant="secondary" size="small" {...action} />}
             onPress={onPress}
         >
-            <StatusLine>
-                <StatusDot status={status} />
-                <StatusText
-                    variant="footnote"
-                    color={status === 'unauthorized' ? 'warning' : 'textSecondary'}
-                >
-                    {statusText}
-                </StatusText>
-            </StatusLine>
+            <ServerStatusLine status={status} text={statusText} />
         </ListRow>
     );
 }

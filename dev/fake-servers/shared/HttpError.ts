@@ -1,8 +1,8 @@
-/** Ends the request with `status`. */
+/** Thrown by a route to end the request with `status`. */
 export class HttpError extends Error {
     constructor(
         readonly status: number,
-        message: string,
+        message = `Status ${status}`,
     ) {
         super(message);
     }
