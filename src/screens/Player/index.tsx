@@ -6,7 +6,7 @@ import type { VideoRequest } from '@/playback/video/VideoController';
 import { useHardwareBack } from '@/screens/navigation/useHardwareBack';
 import type { ScreenProps } from '../navigation/types';
 import { useOpenItem } from '../navigation/useOpenItem';
-import { Playback } from './components/Playback';
+import { Playback } from './Playback';
 import { DEFAULT_VIEW_OPTIONS } from './viewOptions';
 
 const Container = styled.View`

@@ -14,10 +14,10 @@ import { formatClockTime } from '@/localisation/formatDuration';
 import { formatVersionName } from '@/localisation/formatVideo';
 import type { PlaybackFailure } from '@/playback/video/playbackSession';
 import { findAlternativeVersion } from '@/playback/video/alternatives';
-import { usePlaybackConditions } from '../../shared/playback/usePlaybackConditions';
-import { useActiveServer } from '../../shared/servers/ActiveServerContext';
-import { useLowerQuality } from '../hooks/useLowerQuality';
-import { usePlayer, usePosition } from '../PlayerContext';
+import { usePlaybackConditions } from '@/screens/shared/playback/usePlaybackConditions';
+import { useActiveServer } from '@/screens/shared/servers/ActiveServerContext';
+import { useLowerQuality } from './useLowerQuality';
+import { usePlayer, usePosition } from './PlayerContext';
 import { CloseButton } from './CloseButton';
 import { SafeFrame } from './SafeFrame';
 

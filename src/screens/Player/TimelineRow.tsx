@@ -6,7 +6,7 @@ import { useFontScale } from '@/components/useFontScale';
 import { t } from '@/localisation';
 import { formatClockTime } from '@/localisation/formatDuration';
 import { SPACING } from '@/theme/layout';
-import { usePlayer, usePosition } from '../PlayerContext';
+import { usePlayer, usePosition } from './PlayerContext';
 import { ScrubPreview } from './ScrubPreview';
 
 const Row = styled.View`

@@ -6,7 +6,7 @@ import { createCueLookup, getCueText, type SubtitleCue } from '@/playback/timed-
 import { useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/settings';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { usePlayer, usePosition } from '../PlayerContext';
+import { usePlayer, usePosition } from './PlayerContext';
 
 /** Fractions of the window's height, so that subtitles keep their size relative to the picture. */
 const FONT_SIZE_RATIOS = { small: 0.04, medium: 0.049, large: 0.064 };

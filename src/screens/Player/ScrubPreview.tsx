@@ -6,9 +6,9 @@ import { formatClockTime } from '@/localisation/formatDuration';
 import { usePlatform } from '@/platform/PlatformContext';
 import { locateThumbnail } from '@/playback/video/previewThumbnails';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { useActiveClient } from '../../shared/servers/ActiveServerContext';
-import { formatSigned } from '../formatOffset';
-import { usePlayer } from '../PlayerContext';
+import { useActiveClient } from '@/screens/shared/servers/ActiveServerContext';
+import { formatSigned } from './formatOffset';
+import { usePlayer } from './PlayerContext';
 
 const BORDER_WIDTH = 2;
 const THUMBNAIL_WIDTH = 176 - 2 * BORDER_WIDTH;

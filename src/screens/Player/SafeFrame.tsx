@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
-import { useIsCompact } from '../hooks/useIsCompact';
-import { layers } from '../layers';
+import { useIsCompact } from './useIsCompact';
+import { layers } from './layers';
 
 const SIDE_INSET = 47;
 

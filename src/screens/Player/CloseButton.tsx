@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/localisation';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
-import { usePlayer } from '../PlayerContext';
+import { usePlayer } from './PlayerContext';
 
 export function CloseButton(): ReactNode {
     return (

@@ -17,8 +17,8 @@ import { getQualityOptions } from '@/playback/video/alternatives';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSettings, settingsChanged } from '@/store/settings';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
-import { formatSeconds, formatSigned } from '../formatOffset';
-import { usePlayer } from '../PlayerContext';
+import { formatSeconds, formatSigned } from './formatOffset';
+import { usePlayer } from './PlayerContext';
 import { SheetColumns, SheetHeading } from './SheetColumns';
 import { Stepper } from './Stepper';
 

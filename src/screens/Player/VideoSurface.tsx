@@ -4,7 +4,7 @@ import type { VideoSource } from '@/platform/components';
 import { usePlatform } from '@/platform/PlatformContext';
 import { isStreamCurrent, type ActiveStream } from '@/playback/video/playbackSession';
 import { getPlayerAudioTrack, getPlayerTextTrack } from '@/playback/video/streamRules';
-import { usePlayer } from '../PlayerContext';
+import { usePlayer } from './PlayerContext';
 
 /** Subtitle cues appear no more precisely than this. */
 const PROGRESS_INTERVAL_MS = 100;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { t } from '@/localisation';
-import { useSubtitleCues, type SubtitleSource } from '../hooks/useSubtitleCues';
-import { usePlayer } from '../PlayerContext';
+import { useSubtitleCues, type SubtitleSource } from './useSubtitleCues';
+import { usePlayer } from './PlayerContext';
 import { Notice } from './Notice';
 import { SubtitleCues } from './SubtitleCues';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { t } from '@/localisation';
-import { useLowerQuality } from '../hooks/useLowerQuality';
-import { usePlayer } from '../PlayerContext';
+import { useLowerQuality } from './useLowerQuality';
+import { usePlayer } from './PlayerContext';
 import { Notice } from './Notice';
 
 export function StallPrompt(): ReactNode {

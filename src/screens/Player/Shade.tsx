@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Animated from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { Gradient } from '@/components/Gradient';
-import { FADE, layers } from '../layers';
+import { FADE, layers } from './layers';
 
 const STOPS = [
     [0, 0.7],

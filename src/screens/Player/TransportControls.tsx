@@ -14,9 +14,9 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import { t } from '@/localisation';
 import { formatNumber } from '@/localisation/formatNumber';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { useIsCompact } from '../hooks/useIsCompact';
-import { FADE, layers } from '../layers';
-import { usePlayer } from '../PlayerContext';
+import { useIsCompact } from './useIsCompact';
+import { FADE, layers } from './layers';
+import { usePlayer } from './PlayerContext';
 
 export const SEEK_STEP_MS = 10_000;
 

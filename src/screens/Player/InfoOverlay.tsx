@@ -4,9 +4,9 @@ import styled from 'styled-components/native';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { useActiveServer } from '../../shared/servers/ActiveServerContext';
-import { describeStream } from '../describeStream';
-import { usePlayer } from '../PlayerContext';
+import { useActiveServer } from '@/screens/shared/servers/ActiveServerContext';
+import { describeStream } from './describeStream';
+import { usePlayer } from './PlayerContext';
 import { Card } from './Card';
 
 const Panel = styled(Card)`

@@ -8,8 +8,8 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { t } from '@/localisation';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { formatSeconds, formatSigned } from '../formatOffset';
-import { usePlayer } from '../PlayerContext';
+import { formatSeconds, formatSigned } from './formatOffset';
+import { usePlayer } from './PlayerContext';
 import { SEEK_STEP_MS } from './TransportControls';
 
 const MAX_DOUBLE_TAP_DELAY_MS = 250;

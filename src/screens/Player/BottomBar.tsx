@@ -12,8 +12,8 @@ import { useIsLargeText } from '@/components/useIsLargeText';
 import { t } from '@/localisation';
 import { formatAudioTrack, formatSubtitleTrack } from '@/localisation/formatTrack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
-import { useIsCompact } from '../hooks/useIsCompact';
-import { usePlayer } from '../PlayerContext';
+import { useIsCompact } from './useIsCompact';
+import { usePlayer } from './PlayerContext';
 
 // Hidden by opacity, so that the seek bar above stays under the finger.
 const Row = styled.View<{ $isHidden: boolean }>`

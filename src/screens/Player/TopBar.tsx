@@ -12,8 +12,8 @@ import { t } from '@/localisation';
 import { formatKnownRuntime } from '@/localisation/formatDuration';
 import { formatItemCaption, formatItemTitle, joinParts } from '@/localisation/formatItem';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
-import { FADE } from '../layers';
-import { usePlayer } from '../PlayerContext';
+import { FADE } from './layers';
+import { usePlayer } from './PlayerContext';
 import { CloseButton } from './CloseButton';
 
 const CORNER_BUTTON = { variant: 'artwork', size: MIN_TOUCH_SIZE } as const;

@@ -8,7 +8,7 @@ import type { Marker } from '@/domain/mediaVersion';
 import { t } from '@/localisation';
 import { findActiveMarker } from '@/playback/video/markers';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
-import { usePlayer, usePosition } from '../PlayerContext';
+import { usePlayer, usePosition } from './PlayerContext';
 
 const Target = styled(Touchable)`
     position: absolute;
