@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { createLargeLibrary } from '../dev/demo-library/createLargeLibrary';
 import type { FakeJellyfinServer } from '../dev/fake-servers/jellyfin/startFakeJellyfinServer';
-import { selectLetter, signInWithLibrary } from './steps/browse';
 import { openApp, press, test } from './fixtures';
+import { selectLetter, signInWithLibrary } from './steps/browse';
 
 let server: FakeJellyfinServer;
 

@@ -1,8 +1,8 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { assertReleaseRelayUrl, readDjRelayUrl } from './buildSettings';
 import { addCleanup } from '../test/support/cleanup';
+import { assertReleaseRelayUrl, readDjRelayUrl } from './buildSettings';
 
 function createProject(envFileText: string): string {
     const projectRoot = mkdtempSync(path.join(tmpdir(), 'foyer-settings-'));

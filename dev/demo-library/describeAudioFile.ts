@@ -1,5 +1,4 @@
 import { statSync } from 'node:fs';
-
 import {
     AUDIO_FORMATS,
     type AudioFormatName,

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { createLargeLibrary } from '../../dev/demo-library/createLargeLibrary';
 import { createLooseTrackLibrary } from '../../dev/demo-library/createLooseTrackLibrary';
-import { selectLetter, signInWithLibrary } from '../steps/browse';
 import { openApp, press, signInToJellyfin } from '../fixtures';
+import { selectLetter, signInWithLibrary } from '../steps/browse';
 import { test, waitForImages } from './fixtures';
 
 async function waitForButton(page: Page, name: string | RegExp): Promise<void> {

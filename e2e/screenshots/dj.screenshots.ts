@@ -4,8 +4,8 @@ import {
     type FakeDjRelay,
 } from '../../dev/fake-servers/dj-relay/startFakeDjRelay';
 import { createMusicLibrary } from '../../test/fixtures/createMusicLibrary';
-import { signInWithLibrary } from '../steps/browse';
 import { openApp, press, signInToJellyfin } from '../fixtures';
+import { signInWithLibrary } from '../steps/browse';
 import { test } from './fixtures';
 
 const PROMPT = 'Rainy Sunday morning, cooking slowly, warm and a little wistful';

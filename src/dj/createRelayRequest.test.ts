@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import type { Track } from '@/domain/items';
 import { getRequestError } from '../../dev/fake-servers/dj-relay/getRequestError';
 import { createTrack } from '../../test/fixtures/factories';
-import type { Track } from '@/domain/items';
 import { createRelayRequest } from './createRelayRequest';
 
 const REQUEST = { prompt: 'Night drive', playlistLength: 10 } as const;

@@ -1,8 +1,8 @@
 import type { Server, ServerAddress } from '@/domain/server';
 import type { FakeServer } from '../../dev/fake-servers/shared/startFakeServer';
-import { createServer, TEST_TIMEOUTS } from '../../test/fixtures/factories';
 import { createFakeNetwork } from '../../test/fakes/createFakeNetwork';
 import { createMemoryTokenStorage } from '../../test/fakes/createMemoryStorage';
+import { createServer, TEST_TIMEOUTS } from '../../test/fixtures/factories';
 import { startTestHttpServer } from '../../test/support/startTestHttpServer';
 import { waitUntil } from '../../test/support/waitUntil';
 import { createImageSource } from './createImageSource';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import type { MediaVersion, VideoFormat } from '@/domain/mediaVersion';
+import { createConditions } from '../../test/fixtures/createConditions';
 import { DEVICE_PROFILES } from '../../test/fixtures/deviceProfiles';
 import {
     createAudioTrack,
@@ -7,7 +8,6 @@ import {
     createSubtitleTrack,
     createVideoFormat,
 } from '../../test/fixtures/factories';
-import { createConditions } from '../../test/fixtures/createConditions';
 import {
     decidePlaybackMode,
     getMaxBitrateKbps,

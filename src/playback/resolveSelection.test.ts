@@ -1,7 +1,7 @@
 import type { MediaVersion } from '@/domain/mediaVersion';
+import { createConditions } from '../../test/fixtures/createConditions';
 import { DEVICE_PROFILES } from '../../test/fixtures/deviceProfiles';
 import { createMediaVersion, createVideoFormat } from '../../test/fixtures/factories';
-import { createConditions } from '../../test/fixtures/createConditions';
 import { resolveSelection } from './resolveSelection';
 
 const conditions = createConditions({

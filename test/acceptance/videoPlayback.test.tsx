@@ -2,12 +2,12 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { findVideoProps, loadVideo, playVideoTo } from '../fakes/fakeViews';
+import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
+import { playItem, selectPlayerOption, waitForNewVideo } from '../steps/video';
 import { press, renderApp, renderSignedInApp } from '../support/renderApp';
 import { SERVER_KINDS, startTestServer } from '../support/startTestServer';
-import { playItem, selectPlayerOption, waitForNewVideo } from '../steps/video';
 
 describe.each(SERVER_KINDS)('%s', kind => {
     it('acceptance 4: an H.265 file plays directly on a device with an HEVC decoder', async () => {

@@ -5,8 +5,8 @@ import type {
     VideoStream,
     VideoStreamRequest,
 } from '@/media-servers/MediaServerClient';
-import { addCleanup } from '../support/cleanup';
 import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
+import { addCleanup } from '../support/cleanup';
 import type { Contract } from './Contract';
 import { getElement, requireValue } from './discoverItems';
 

@@ -6,8 +6,8 @@ import { TEST_LOGINS, type TestLogin } from '../../dev/testLogins';
 import { connectClient } from '../contract/connectClient';
 import { openVideo } from '../contract/playVideo';
 import { createJellyfinTarget } from '../contract/targets/jellyfin';
-import { waitUntil } from '../support/waitUntil';
 import { startTestJellyfin } from '../support/startTestServer';
+import { waitUntil } from '../support/waitUntil';
 
 async function setUpClient(
     login: TestLogin = TEST_LOGINS.withoutProgress,

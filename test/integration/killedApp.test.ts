@@ -5,13 +5,13 @@ import { removeServer, saveSignIn } from '@/store/servers/thunks';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { createTrack } from '../fixtures/factories';
 import { copyPlatform, createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import { createTrack } from '../fixtures/factories';
+import { playAlbum, playVideo, startSignedIn } from '../support/startSignedIn';
 import { SERVER_KINDS, startTestJellyfin } from '../support/startTestServer';
 import { startTestServices } from '../support/startTestServices';
 import { emitProgress } from '../support/videoEvents';
 import { waitUntil } from '../support/waitUntil';
-import { playAlbum, playVideo, startSignedIn } from '../support/startSignedIn';
 
 /** Runs `operation`, and returns what storage and the keychain held after each of its writes. */
 async function copyAfterEachWrite(

@@ -1,8 +1,8 @@
+import type { ServerAddress } from '@/domain/server';
 import { createPin, getSignInPageUrl, readPinToken } from '@/media-servers/plex/account/pins';
 import type { AccountContext } from '@/media-servers/plex/account/requestAccount';
 import { findReachableAddress, getResources } from '@/media-servers/plex/account/servers';
 import { getAccount, switchHomeUser } from '@/media-servers/plex/account/users';
-import type { ServerAddress } from '@/domain/server';
 import { getUserUuid } from '../../dev/fake-servers/plex/account/accounts';
 import type { FakePlex } from '../../dev/fake-servers/plex/startFakePlex';
 import { PLEX_HOME_LOGINS, TEST_LOGINS, type TestLogin } from '../../dev/testLogins';

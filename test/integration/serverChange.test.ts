@@ -3,9 +3,9 @@ import { removeServer, saveSignIn } from '@/store/servers/thunks';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
+import { playAlbum, playVideo, startSignedIn, type SignedInApp } from '../support/startSignedIn';
 import { SERVER_KINDS } from '../support/startTestServer';
 import { emitProgress } from '../support/videoEvents';
-import { playAlbum, playVideo, startSignedIn, type SignedInApp } from '../support/startSignedIn';
 
 const MOVIE = DEMO_ITEMS.directPlayMovie;
 

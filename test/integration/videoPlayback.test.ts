@@ -5,8 +5,8 @@ import type { AppServices } from '@/store/startAppServices';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem, type DemoItemReference } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
 import { createFakePlatform } from '../fakes/createFakePlatform';
+import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
 import {
     playVideo,
     type SignedInApp,
@@ -16,8 +16,8 @@ import {
 } from '../support/startSignedIn';
 import { SERVER_KINDS } from '../support/startTestServer';
 import { startTestServices, type TestAppOptions } from '../support/startTestServices';
-import { waitUntil } from '../support/waitUntil';
 import { emitProgress, emitStart } from '../support/videoEvents';
+import { waitUntil } from '../support/waitUntil';
 
 const MOVIE = DEMO_ITEMS.directPlayMovie;
 

@@ -4,11 +4,11 @@ import { removeServer, saveSignIn } from '@/store/servers/thunks';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { findDemoItem } from '../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { findCard } from '../steps/browse';
 import { loadVideo } from '../fakes/fakeViews';
+import { findCard } from '../steps/browse';
+import { playItem } from '../steps/video';
 import { press, pressTwice, renderSignedInApp } from '../support/renderApp';
 import { SERVER_KINDS } from '../support/startTestServer';
-import { playItem } from '../steps/video';
 
 const ALBUM_TITLE = '4 Track Mind';
 

@@ -3,11 +3,11 @@ import { DEFAULT_TIMEOUTS } from '@/AppConfig';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { findVideoProps, loadVideo, playVideoTo } from '../fakes/fakeViews';
+import { setUpAndroidBack } from '../steps/androidBack';
+import { playItem, selectPlayerOption, waitForNewVideo } from '../steps/video';
 import { addCleanup } from '../support/cleanup';
 import { press, renderApp, renderSignedInApp, type RenderOptions } from '../support/renderApp';
 import { startTestPlex } from '../support/startTestServer';
-import { setUpAndroidBack } from '../steps/androidBack';
-import { playItem, selectPlayerOption, waitForNewVideo } from '../steps/video';
 
 const CREDITS_START_MS = 560_000;
 

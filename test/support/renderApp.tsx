@@ -6,8 +6,8 @@ import { App } from '@/screens/App';
 import type { AppServices } from '@/store/startAppServices';
 import type { DemoLibrary } from '../../dev/demo-library/model';
 import type { TestLogin } from '../../dev/testLogins';
-import { addCleanup } from './cleanup';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import { addCleanup } from './cleanup';
 import { startTestServer, type TestServer } from './startTestServer';
 import { startTestServices, type TestAppOptions } from './startTestServices';
 

@@ -3,6 +3,7 @@ import type { Track } from '@/domain/items';
 import type { StreamSession } from '@/domain/playback';
 import { MediaServerError, type MediaServerErrorKind } from '@/media-servers/MediaServerError';
 import type { VerifiedConnection } from '@/media-servers/ServerConnection';
+import type { AudioPlayer } from '@/platform/audio';
 import { createMusicController } from '@/playback/music/createMusicController';
 import type {
     MusicController,
@@ -12,12 +13,8 @@ import type {
     SavedPosition,
     ServerQueue,
 } from '@/playback/music/MusicController';
-import type { AudioPlayer } from '@/platform/audio';
 import type { ProgressReporter } from '@/playback/ProgressReporter';
 import { createEmitter } from '@/utility/createEmitter';
-import { addCleanup } from './cleanup';
-import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
-import { createTrack } from '../fixtures/factories';
 import {
     createFakeAudioOutput,
     createFakeAudioPlayer,
@@ -25,6 +22,9 @@ import {
     type FakeAudioPlayer,
 } from '../fakes/createFakeAudio';
 import { createFakeNetwork, type FakeNetwork } from '../fakes/createFakeNetwork';
+import { DEVICE_PROFILES } from '../fixtures/deviceProfiles';
+import { createTrack } from '../fixtures/factories';
+import { addCleanup } from './cleanup';
 
 /** An in-memory server. Its URLs are never requested. */
 export interface FakeMusicServer {

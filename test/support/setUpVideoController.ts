@@ -7,11 +7,11 @@ import type { TrackPreference } from '@/playback/trackPreference';
 import { createVideoController } from '@/playback/video/createVideoController';
 import { getClientSubtitleDelivery } from '@/playback/video/streamRules';
 import type { VideoRequest } from '@/playback/video/VideoController';
-import { createMediaVersion, createMovie, createProgress } from '../fixtures/factories';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { createConditions } from '../fixtures/createConditions';
-import { emitStart } from './videoEvents';
+import { createMediaVersion, createMovie, createProgress } from '../fixtures/factories';
 import { createStreamSession, SERVER_ID, setUpProgressReporter } from './setUpProgressReporter';
+import { emitStart } from './videoEvents';
 
 export const TIMEOUTS = { videoStallMs: 30_000, reconnectIntervalMs: 5_000 };
 

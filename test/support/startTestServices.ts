@@ -3,9 +3,9 @@ import type { SignInResult } from '@/domain/server';
 import { saveSignIn } from '@/store/servers/thunks';
 import { settingsChanged, type Settings } from '@/store/settings';
 import { startAppServices, type AppServices } from '@/store/startAppServices';
-import { addCleanup } from './cleanup';
-import { TEST_TIMEOUTS } from '../fixtures/factories';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import { TEST_TIMEOUTS } from '../fixtures/factories';
+import { addCleanup } from './cleanup';
 
 export interface TestAppOptions {
     /** Pass the same one again to restart the app on its storage. */

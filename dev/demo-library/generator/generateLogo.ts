@@ -1,6 +1,5 @@
 import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-
 import { LOGO_FILE } from '../demoItems';
 import { resolveDemoFile } from '../resolveDemoFile';
 import { runFfmpeg } from './runFfmpeg';

@@ -1,7 +1,6 @@
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
 import { resolveDemoFile } from '../resolveDemoFile';
 import { generateLogo } from './generateLogo';
 import { generateMusic } from './generateMusic';

@@ -1,6 +1,5 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { THUMBNAIL_SHEET, VIDEO_CLIPS, VIDEO_DURATION_MS } from '../clips';
 import { getCyclicElement } from '../getCyclicElement';
 import type { VideoClip } from '../model';

@@ -1,6 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
-
 import type { HlsRendition } from '../model';
 import { resolveDemoFile } from '../resolveDemoFile';
 

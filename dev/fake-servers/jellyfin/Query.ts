@@ -1,5 +1,4 @@
 import type { Request } from 'express';
-
 import { HttpError } from '../shared/HttpError';
 import { readQuery } from '../shared/requestLog';
 import { parseId } from './formats';

@@ -1,5 +1,4 @@
 import type { Request } from 'express';
-
 import { isVideo } from '../../demo-library/items';
 import type { DemoItem, DemoVersion } from '../../demo-library/model';
 import { HttpError } from '../shared/HttpError';

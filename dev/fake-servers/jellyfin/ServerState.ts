@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-
 import { isVideo } from '../../demo-library/items';
 import type { DemoItem, DemoLibrary } from '../../demo-library/model';
 import { createUserStates, type DemoPlaylist, type UserState } from '../shared/UserState';

@@ -1,5 +1,4 @@
 import type { Request } from 'express';
-
 import { HttpError } from '../shared/HttpError';
 import { Query } from './Query';
 import type { ServerState, Session } from './ServerState';

@@ -1,5 +1,4 @@
 import { type ErrorRequestHandler, Router } from 'express';
-
 import { HttpError } from '../shared/HttpError';
 import { createHomeRouter } from './routes/home';
 import { createImagesRouter } from './routes/images';

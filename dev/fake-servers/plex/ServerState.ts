@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
-
 import type { Request } from 'express';
-
 import { isVideo } from '../../demo-library/items';
 import type {
     DemoItem,

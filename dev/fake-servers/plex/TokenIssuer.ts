@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-
 import type { TestLogin } from '../../testLogins';
 
 /** One token per user. Tokens are derived from `scope`, so a sign-in outlives a restart. */

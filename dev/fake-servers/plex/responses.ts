@@ -1,7 +1,5 @@
 import { STATUS_CODES } from 'node:http';
-
 import type { ErrorRequestHandler, Request, Response } from 'express';
-
 import { HttpError } from '../shared/HttpError';
 import { readQuery } from '../shared/requestLog';
 

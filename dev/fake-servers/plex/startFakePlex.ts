@@ -1,5 +1,4 @@
 import type { SignInResult } from '@/domain/server';
-
 import { TEST_LOGINS, type TestLogin } from '../../testLogins';
 import { findHomeLogin, getUserUuid } from './account/accounts';
 import {

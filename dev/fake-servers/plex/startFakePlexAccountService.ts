@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { TEST_LOGINS, type TestLogin } from '../../testLogins';
 import { type FakeServer, type ListenOptions, startFakeServer } from '../shared/startFakeServer';
 import { type AccountState, createApiRouter } from './account/apiRoutes';

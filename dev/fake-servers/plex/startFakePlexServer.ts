@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { createDemoLibrary } from '../../demo-library/createDemoLibrary';
 import { findDemoItem } from '../../demo-library/items';
 import { TEST_LOGINS, type TestLogin } from '../../testLogins';

@@ -1,5 +1,4 @@
 import { STATUS_CODES } from 'node:http';
-
 import type { NextFunction, Request, Response } from 'express';
 
 type FaultEffect =

@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { extname } from 'node:path';
-
 import type { Response } from 'express';
-
 import type { HlsRendition } from '../../demo-library/model';
 import { resolveDemoFile } from '../../demo-library/resolveDemoFile';
 

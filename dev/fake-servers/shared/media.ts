@@ -1,7 +1,5 @@
 import { extname } from 'node:path';
-
 import type { Response } from 'express';
-
 import { getCyclicElement } from '../../demo-library/getCyclicElement';
 import type { HlsRendition, VideoClip } from '../../demo-library/model';
 import { resolveDemoFile } from '../../demo-library/resolveDemoFile';

@@ -1,8 +1,6 @@
 import { once } from 'node:events';
-
 import cors from 'cors';
 import express, { type RequestHandler } from 'express';
-
 import { type Fault, FaultInjector } from './faults';
 import { createRequestLogger, type LoggedRequest } from './requestLog';
 

@@ -1,3 +1,4 @@
+import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
 import type {
     AppStatus,
     KeyValueStorage,
@@ -5,7 +6,6 @@ import type {
     PlatformServices,
     TokenStorage,
 } from '@/platform/PlatformServices';
-import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
 import { version } from '../../../package.json';
 import { BrowserImage, clearImageCache } from './BrowserImage';
 import { BrowserVideo } from './BrowserVideo';

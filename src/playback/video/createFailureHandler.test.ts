@@ -1,7 +1,6 @@
 import { MediaServerError, type MediaServerErrorKind } from '@/media-servers/MediaServerError';
-import { createMediaVersion } from '../../../test/fixtures/factories';
 import { createConditions } from '../../../test/fixtures/createConditions';
-import { emitLoad, emitProgress } from '../../../test/support/videoEvents';
+import { createMediaVersion } from '../../../test/fixtures/factories';
 import {
     flushTasks,
     openVideo,
@@ -10,6 +9,7 @@ import {
     TIMEOUTS,
     type VideoTestContext,
 } from '../../../test/support/setUpVideoController';
+import { emitLoad, emitProgress } from '../../../test/support/videoEvents';
 import { findAlternativeVersion } from './alternatives';
 
 const FALLBACK = { mode: 'transcode', reason: 'directPlayFailed' };

@@ -4,8 +4,8 @@ import {
     createMediaVersion,
     createSubtitleTrack,
 } from '../../../test/fixtures/factories';
-import { emitLoad, emitProgress } from '../../../test/support/videoEvents';
 import { flushTasks, openVideo, playVideo } from '../../../test/support/setUpVideoController';
+import { emitLoad, emitProgress } from '../../../test/support/videoEvents';
 import { getPlayerAudioTrack, getPlayerTextTrack } from './streamRules';
 
 const spanishAudio = createAudioTrack({ id: '2', embeddedIndex: 1, language: 'spa' });

@@ -1,6 +1,5 @@
 import { MediaServerError } from '@/media-servers/MediaServerError';
 import { createProgress } from '../../../test/fixtures/factories';
-import { emitLoad, emitProgress, emitStart } from '../../../test/support/videoEvents';
 import {
     flushTasks,
     openVideo,
@@ -8,6 +7,7 @@ import {
     RESUME_POSITION_MS,
     setUpVideoController,
 } from '../../../test/support/setUpVideoController';
+import { emitLoad, emitProgress, emitStart } from '../../../test/support/videoEvents';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

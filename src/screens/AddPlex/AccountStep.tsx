@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { FormScreen } from '@/components/FormScreen';
 import { t } from '@/localisation';
 import { getAccount, type PlexAccount, type PlexUser } from '@/media-servers/plex/account/users';
-import { useHardwareBack } from '@/screens/navigation/useHardwareBack';
+import { useHardwareBack } from '../navigation/useHardwareBack';
 import { AccountErrorState } from './AccountErrorState';
 import { HomeUserGrid } from './HomeUserGrid';
 import { HomeUserStep } from './HomeUserStep';

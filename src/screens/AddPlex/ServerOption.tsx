@@ -8,8 +8,8 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { t } from '@/localisation';
 import type { PlexResource } from '@/media-servers/plex/account/mapResource';
-import { ServerStatusLine } from '@/screens/shared/servers/ServerStatusLine';
 import { SCREEN_MARGIN, SPACING, ROW_INSET } from '@/theme/layout';
+import { ServerStatusLine } from '../shared/servers/ServerStatusLine';
 import { isReachable, type ProbeResult } from './useServerProbes';
 
 const ROW_HEIGHT = 80;

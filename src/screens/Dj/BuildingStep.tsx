@@ -14,8 +14,8 @@ import type { DjRequest } from '@/dj/DjRequest';
 import type { ImagePath } from '@/domain/items';
 import { t } from '@/localisation';
 import { formatCount } from '@/localisation/formatNumber';
-import { useHardwareBack } from '@/screens/navigation/useHardwareBack';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { useHardwareBack } from '../navigation/useHardwareBack';
 import { CoverFan } from './CoverFan';
 
 /** Cancel appears where Build was, so the second tap of a double tap would land on it. */

@@ -4,10 +4,10 @@ import styled from 'styled-components/native';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { useActiveServer } from '@/screens/shared/servers/ActiveServerContext';
+import { useActiveServer } from '../shared/servers/ActiveServerContext';
+import { Card } from './Card';
 import { describeStream } from './describeStream';
 import { usePlayer } from './PlayerContext';
-import { Card } from './Card';
 
 const Panel = styled(Card)`
     margin-top: ${SPACING.xs}px;

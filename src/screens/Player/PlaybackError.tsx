@@ -12,14 +12,14 @@ import { isInProgress } from '@/domain/progress';
 import { t } from '@/localisation';
 import { formatClockTime } from '@/localisation/formatDuration';
 import { formatVersionName } from '@/localisation/formatVideo';
-import type { PlaybackFailure } from '@/playback/video/playbackSession';
 import { findAlternativeVersion } from '@/playback/video/alternatives';
-import { usePlaybackConditions } from '@/screens/shared/playback/usePlaybackConditions';
-import { useActiveServer } from '@/screens/shared/servers/ActiveServerContext';
-import { useLowerQuality } from './useLowerQuality';
-import { usePlayer, usePosition } from './PlayerContext';
+import type { PlaybackFailure } from '@/playback/video/playbackSession';
+import { usePlaybackConditions } from '../shared/playback/usePlaybackConditions';
+import { useActiveServer } from '../shared/servers/ActiveServerContext';
 import { CloseButton } from './CloseButton';
+import { usePlayer, usePosition } from './PlayerContext';
 import { SafeFrame } from './SafeFrame';
+import { useLowerQuality } from './useLowerQuality';
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 

@@ -6,7 +6,7 @@ import { formatClockTime } from '@/localisation/formatDuration';
 import { usePlatform } from '@/platform/PlatformContext';
 import { locateThumbnail } from '@/playback/video/previewThumbnails';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { useActiveClient } from '@/screens/shared/servers/ActiveServerContext';
+import { useActiveClient } from '../shared/servers/ActiveServerContext';
 import { formatSigned } from './formatOffset';
 import { usePlayer } from './PlayerContext';
 

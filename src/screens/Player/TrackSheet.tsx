@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import type { ModalControlProps } from '@/components/ModalLayer';
 import { Sheet } from '@/components/Sheet';
 import { t } from '@/localisation';
-import { AudioOptions } from '@/screens/shared/playback/AudioOptions';
-import { SubtitleOptions } from '@/screens/shared/playback/SubtitleOptions';
+import { AudioOptions } from '../shared/playback/AudioOptions';
+import { SubtitleOptions } from '../shared/playback/SubtitleOptions';
 import { usePlayer } from './PlayerContext';
 import { SheetColumns, SheetHeading } from './SheetColumns';
 

@@ -1,11 +1,11 @@
 import type { PlaybackDecision } from '@/domain/playback';
 import type { PlaybackConditions } from '@/playback/decidePlaybackMode';
+import { createConditions } from '../../../test/fixtures/createConditions';
 import {
     createAudioTrack,
     createMediaVersion,
     createVideoFormat,
 } from '../../../test/fixtures/factories';
-import { createConditions } from '../../../test/fixtures/createConditions';
 import { createStreamSession } from '../../../test/support/setUpProgressReporter';
 import { describeStream } from './describeStream';
 

@@ -2,7 +2,7 @@ import type { ButtonAction } from '@/components/Button';
 import { t } from '@/localisation';
 import { formatBitrate } from '@/localisation/formatNumber';
 import { getLowerQualityKbps } from '@/playback/video/alternatives';
-import { usePlaybackConditions } from '@/screens/shared/playback/usePlaybackConditions';
+import { usePlaybackConditions } from '../shared/playback/usePlaybackConditions';
 import { usePlayer } from './PlayerContext';
 
 /** The action that switches to the next lower quality; undefined at the lowest. */

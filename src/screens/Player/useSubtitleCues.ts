@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { MediaVersion, SubtitleStreamTrack } from '@/domain/mediaVersion';
 import { parseSubtitles, type SubtitleParseResult } from '@/playback/timed-text/parseSubtitles';
-import { useActiveClient, useIsOnline } from '@/screens/shared/servers/ActiveServerContext';
+import { useActiveClient, useIsOnline } from '../shared/servers/ActiveServerContext';
 
 export type SubtitleResult = SubtitleParseResult | { status: 'loading' | 'failed' };
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import type { VideoController, VideoRequest } from '@/playback/video/VideoController';
 import { connectVideoController } from '@/store/video/connectVideoController';
-import { useAppServices } from '@/screens/shared/AppServicesContext';
-import { useActiveServer } from '@/screens/shared/servers/ActiveServerContext';
+import { useAppServices } from '../shared/AppServicesContext';
+import { useActiveServer } from '../shared/servers/ActiveServerContext';
 
 /** Plays the first `request` for as long as the component is mounted. */
 export function useVideoController(request: VideoRequest): VideoController {

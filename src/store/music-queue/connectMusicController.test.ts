@@ -1,12 +1,12 @@
+import type { ServerKind } from '@/domain/server';
 import { DEMO_ITEMS } from '../../../dev/demo-library/demoItems';
 import { findDemoItem } from '../../../dev/demo-library/items';
 import { TEST_LOGINS } from '../../../dev/testLogins';
-import { createTrack } from '../../../test/fixtures/factories';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { createTrack } from '../../../test/fixtures/factories';
 import { SERVER_KINDS, startTestServer } from '../../../test/support/startTestServer';
 import { startTestServices } from '../../../test/support/startTestServices';
 import { waitUntil } from '../../../test/support/waitUntil';
-import type { ServerKind } from '@/domain/server';
 import { selectActiveServerId } from '../servers';
 import { removeServer, saveSignIn } from '../servers/thunks';
 import { selectCurrentTrackId, selectQueue } from './index';

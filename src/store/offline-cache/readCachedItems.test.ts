@@ -1,7 +1,7 @@
 import type { MediaItem } from '@/domain/items';
 import type { ListQuery } from '@/domain/library';
-import { createAlbum, createMovie, createTrack } from '../../../test/fixtures/factories';
 import { createMemoryStorage } from '../../../test/fakes/createMemoryStorage';
+import { createAlbum, createMovie, createTrack } from '../../../test/fixtures/factories';
 import { recentlyAddedQuery } from '../api/home';
 import { libraryPageQuery } from '../api/library';
 import { albumTracksQuery } from '../api/music';

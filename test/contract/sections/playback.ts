@@ -1,7 +1,7 @@
 import type { ItemDetail } from '@/domain/items';
 import type { PlaybackDecision, StreamSource } from '@/domain/playback';
-import { addCleanup } from '../../support/cleanup';
 import { DEVICE_PROFILES } from '../../fixtures/deviceProfiles';
+import { addCleanup } from '../../support/cleanup';
 import type { GetContract } from '../Contract';
 import { getElement, requireValue } from '../discoverItems';
 import { findPlainMovie, openVideo } from '../playVideo';

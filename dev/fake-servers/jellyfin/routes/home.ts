@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { getItemsOfType, getLeaves, isVideo } from '../../../demo-library/items';
 import type { DemoItem, DemoShow } from '../../../demo-library/model';
 import type { UserState } from '../../shared/UserState';

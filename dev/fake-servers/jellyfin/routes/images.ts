@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { THUMBNAIL_SHEET } from '../../../demo-library/clips';
 import { sendDemoFile } from '../../shared/media';
 import { parseId } from '../formats';

@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { foldText, isVideo } from '../../../demo-library/items';
 import type { DemoSection } from '../../../demo-library/model';
 import { formatId, formatTicks } from '../formats';

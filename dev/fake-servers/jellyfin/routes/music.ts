@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import type { DemoArtist } from '../../../demo-library/model';
 import { filterItems } from '../filterItems';
 import { formatTicks } from '../formats';

@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { isVideo } from '../../../demo-library/items';
 import { mapAudioSource, mapVideoSource, type MediaSource } from '../mediaSources';
 import { negotiatePlayback, type PlaybackInfoBody } from '../negotiatePlayback';

@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { getItemsOfType, getLeaves } from '../../../demo-library/items';
 import type { DemoTrack } from '../../../demo-library/model';
 import { HttpError } from '../../shared/HttpError';

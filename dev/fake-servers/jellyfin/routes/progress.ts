@@ -1,5 +1,4 @@
 import { type Request, Router } from 'express';
-
 import { isVideo } from '../../../demo-library/items';
 import type { DemoItem, DemoVideo } from '../../../demo-library/model';
 import { HttpError } from '../../shared/HttpError';

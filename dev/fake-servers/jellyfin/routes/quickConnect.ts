@@ -1,7 +1,5 @@
 import { randomInt } from 'node:crypto';
-
 import express, { Router } from 'express';
-
 import { HttpError } from '../../shared/HttpError';
 import type { UserState } from '../../shared/UserState';
 import { requireDeviceId } from '../authorization';

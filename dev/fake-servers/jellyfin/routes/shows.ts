@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { getItemsOfType, getShowEpisodes } from '../../../demo-library/items';
 import type { DemoEpisode, DemoShow } from '../../../demo-library/model';
 import type { UserState } from '../../shared/UserState';

@@ -1,5 +1,4 @@
 import { type Request, Router } from 'express';
-
 import type { DemoAudioFile, HlsRendition } from '../../../demo-library/model';
 import { createSrtText, createWebVttText } from '../../../demo-library/subtitles';
 import { HLS_CONTENT_TYPE, sendHlsPlaylist, sendHlsSegment } from '../../shared/hls';

@@ -1,5 +1,4 @@
 import { type Request, Router } from 'express';
-
 import { requireSession } from '../authorization';
 import type { ServerState } from '../ServerState';
 

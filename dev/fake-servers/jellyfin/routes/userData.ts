@@ -1,5 +1,4 @@
 import { type RequestHandler, Router } from 'express';
-
 import { getLeaves, isVideo } from '../../../demo-library/items';
 import { HttpError } from '../../shared/HttpError';
 import type { UserState } from '../../shared/UserState';

@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { HttpError } from '../../shared/HttpError';
 import type { UserState } from '../../shared/UserState';
 import { requireDeviceId, requireSession } from '../authorization';

@@ -1,5 +1,4 @@
 import { randomInt } from 'node:crypto';
-
 import type { TestLogin } from '../../../testLogins';
 
 const SHORT_CODE = { alphabet: 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789', length: 4, lifetimeMs: 900_000 };

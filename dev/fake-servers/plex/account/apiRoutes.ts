@@ -1,5 +1,4 @@
 import { type ErrorRequestHandler, type Request, Router } from 'express';
-
 import type { TestLogin } from '../../../testLogins';
 import { readQuery } from '../../shared/requestLog';
 import { type Element, readPlexField, sendBody } from '../responses';

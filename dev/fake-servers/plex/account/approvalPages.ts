@@ -1,5 +1,4 @@
 import express, { type Request, type Response, Router } from 'express';
-
 import { readQuery } from '../../shared/requestLog';
 import { escapeMarkup } from '../responses';
 import { SIGN_IN_LOGINS } from './accounts';

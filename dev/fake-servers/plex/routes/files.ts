@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import type { DemoLyricLine } from '../../../demo-library/model';
 import { createSrtText } from '../../../demo-library/subtitles';
 import { HttpError } from '../../shared/HttpError';

@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { foldText, getItemsOfType, isVideo } from '../../../demo-library/items';
 import type { DemoItem, DemoVideo } from '../../../demo-library/model';
 import { HttpError } from '../../shared/HttpError';

@@ -1,5 +1,4 @@
 import { Router } from 'express';
-
 import { getChildren, getLeaves, isVideo } from '../../../demo-library/items';
 import type { DemoItem } from '../../../demo-library/model';
 import { readQuery } from '../../shared/requestLog';

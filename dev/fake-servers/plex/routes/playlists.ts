@@ -1,5 +1,4 @@
 import { type Request, Router } from 'express';
-
 import { getItemsOfType } from '../../../demo-library/items';
 import type { DemoTrack } from '../../../demo-library/model';
 import { HttpError } from '../../shared/HttpError';

@@ -1,5 +1,4 @@
 import { type Request, Router } from 'express';
-
 import { getLeaves, isVideo } from '../../../demo-library/items';
 import type { DemoItem } from '../../../demo-library/model';
 import { HttpError } from '../../shared/HttpError';

@@ -1,5 +1,4 @@
 import { type Request, Router } from 'express';
-
 import type { DemoItem } from '../../../demo-library/model';
 import { readQuery } from '../../shared/requestLog';
 import { formatRow } from '../formatItem';

@@ -1,5 +1,4 @@
 import { type Request, Router } from 'express';
-
 import { VIDEO_DURATION_MS } from '../../../demo-library/clips';
 import { isVideo } from '../../../demo-library/items';
 import { createWebVttText } from '../../../demo-library/subtitles';

@@ -8,7 +8,7 @@ import { useSheet, type SheetController } from '@/components/useSheet';
 import type { Track } from '@/domain/items';
 import { t } from '@/localisation';
 import { joinParts } from '@/localisation/formatItem';
-import { useOpenItem } from '@/screens/navigation/useOpenItem';
+import { useOpenItem } from '../../navigation/useOpenItem';
 import { useIsOnline } from '../servers/ActiveServerContext';
 import { MusicMenu } from './MusicMenu';
 import { formatTrackBadge } from './trackLabels';
