@@ -3,11 +3,7 @@ import { createLargeLibrary } from '../../dev/demo-library/createLargeLibrary';
 import { createLooseTrackLibrary } from '../../dev/demo-library/createLooseTrackLibrary';
 import { openApp, press, signInToJellyfin } from '../fixtures';
 import { selectLetter, signInWithLibrary } from '../steps/browse';
-import { test, waitForImages } from './fixtures';
-
-async function waitForButton(page: Page, name: string | RegExp): Promise<void> {
-    await expect(page.getByRole('button', { name }).first()).toBeVisible();
-}
+import { test, waitForButton, waitForImages } from './fixtures';
 
 async function scrollBy(page: Page, distance: number): Promise<void> {
     await page.mouse.move(150, 400);

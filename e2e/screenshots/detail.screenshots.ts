@@ -1,17 +1,13 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { DEMO_ITEMS } from '../../dev/demo-library/demoItems';
 import { openApp, press, signInToJellyfin } from '../fixtures';
-import { test } from './fixtures';
+import { test, waitForButton } from './fixtures';
 
 /** The item requests, without their images. */
 const ITEMS_PATH = /\/Items(\/\w+)?$/;
 
 async function openCard(page: Page, { title }: { title: string }): Promise<void> {
     await press(page, new RegExp(`^${title}(,|$)`));
-}
-
-async function waitForButton(page: Page, name: RegExp): Promise<void> {
-    await expect(page.getByRole('button', { name }).first()).toBeVisible();
 }
 
 test.beforeEach(async ({ page, jellyfin }) => {

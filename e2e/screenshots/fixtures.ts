@@ -27,6 +27,10 @@ export async function waitForImages(page: Page): Promise<void> {
     await expect(page.getByTestId('pending-image')).toHaveCount(0);
 }
 
+export async function waitForButton(page: Page, name: string | RegExp): Promise<void> {
+    await expect(page.getByRole('button', { name }).first()).toBeVisible();
+}
+
 export const test = base.extend<ScreenshotFixtures>({
     async capture({ page }, provide, { project }) {
         await setSafeAreaInsets(page, project.name === 'small' ? SMALL_PHONE_INSETS : PHONE_INSETS);

@@ -4,7 +4,7 @@ import { PLEX_HOME_LOGINS } from '../../dev/testLogins';
 import { loadVideo, playVideoTo } from '../fakes/fakeViews';
 import { findCard } from '../steps/browse';
 import { renderAppWithDj, submitPrompt } from '../steps/dj';
-import { openAlbum, openPlaylist, waitUntilLoaded } from '../steps/music';
+import { openAlbum, openPlaylist, openQueue, waitUntilLoaded } from '../steps/music';
 import { approveInBrowser, openAddPlex } from '../steps/plexSignIn';
 import { playItem } from '../steps/video';
 import { findControlViolations } from '../support/findControlViolations';
@@ -93,10 +93,7 @@ describe('every control has a role, a name and a 44-point target', () => {
         await waitUntilLoaded(app, 'Doors at Eleven');
         await expectAccessibleScreen('Track position', 'slider');
 
-        await press('Queue');
-        fireEvent(screen.getByTestId('queue'), 'layout', {
-            nativeEvent: { layout: { height: 480 } },
-        });
+        await openQueue();
         await expectAccessibleScreen('Clear queue');
 
         await press('Close Now Playing');

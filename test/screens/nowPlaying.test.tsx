@@ -8,6 +8,7 @@ import {
     findNowPlaying,
     openAlbum,
     openPlaylist,
+    openQueue,
     waitUntilLoaded,
 } from '../steps/music';
 import { press, renderSignedInApp } from '../support/renderApp';
@@ -18,11 +19,6 @@ async function playAlbum() {
     await press('Play');
     await waitUntilLoaded(app, 'Doors at Eleven');
     return app;
-}
-
-async function openQueue(): Promise<void> {
-    await press('Queue');
-    fireEvent(screen.getByTestId('queue'), 'layout', { nativeEvent: { layout: { height: 480 } } });
 }
 
 function runRowAction(title: string, actionName: string): void {

@@ -16,6 +16,12 @@ export async function openPlaylist(title: string): Promise<void> {
     await press(new RegExp(`^${title}`));
 }
 
+/** Also sends the layout event after which the queue mounts its rows. */
+export async function openQueue(): Promise<void> {
+    await press('Queue');
+    fireEvent(screen.getByTestId('queue'), 'layout', { nativeEvent: { layout: { height: 480 } } });
+}
+
 export async function findNowPlaying(): Promise<ReturnType<typeof within>> {
     return within(await screen.findByLabelText('Now Playing'));
 }
