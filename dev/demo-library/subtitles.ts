@@ -2,7 +2,7 @@ import { VIDEO_DURATION_MS } from './clips';
 import { getCyclicElement } from './getCyclicElement';
 import type { DemoLanguage } from './model';
 
-export const CUE_INTERVAL_MS = 5000;
+const CUE_INTERVAL_MS = 5000;
 const CUE_DURATION_MS = 4800;
 const TOP_CUE_INDEX = 3;
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { HttpError } from '../shared/HttpError';
 
-export const TICKS_PER_MS = 10_000;
+const TICKS_PER_MS = 10_000;
 
 const ID_PREFIX = 'f0e1d2c3b4a5968778695a4b';
 const ID_PATTERN = /^[0-9a-f]{32}$/;

@@ -1,7 +1,7 @@
 import { PAGE_SIZE, type Page, type PageRange } from '@/domain/library';
 
 /** The most pages that one list subscribes to. 200 items fill the largest tablet twice. */
-export const MAX_WINDOW_PAGE_COUNT = 4;
+const MAX_WINDOW_PAGE_COUNT = 4;
 
 /** With a phone's visible items, the margins span at most two pages. */
 const LEADING_ITEM_COUNT = 12;
@@ -18,7 +18,7 @@ export interface LoadedPage<Item> {
     page: Page<Item>;
 }
 
-export function getPageIndex(itemIndex: number): number {
+function getPageIndex(itemIndex: number): number {
     return Math.floor(itemIndex / PAGE_SIZE);
 }
 
