@@ -53,7 +53,8 @@ describe.each(SERVER_KINDS)('%s', kind => {
 
         expect(await screen.findByRole('button', { name: 'Mark as unwatched' })).toBeOnTheScreen();
         const episode = findDemoItem(server.library, DEMO_ITEMS.inProgressEpisode);
-        expect(server.getUser(TEST_LOGINS.withProgress).getItemState(episode).isWatched).toBe(true);
+        const user = server.getUser(TEST_LOGINS.withProgress);
+        await waitFor(() => expect(user.getItemState(episode).isWatched).toBe(true));
         await press('Back');
         await waitFor(() => {
             const row = within(screen.getByTestId('continue-watching'));
