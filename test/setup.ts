@@ -18,4 +18,12 @@ jest.mock(
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// react-native-modal causes this warning in every test file that opens a sheet.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+    if (!String(message).startsWith('InteractionManager has been deprecated')) {
+        logWarning(message, ...details);
+    }
+};
+
 afterEach(runCleanups);

@@ -71,13 +71,16 @@ describe('Artist', () => {
         await press('Shuffle');
 
         await findNowPlaying();
-        const { entries } = selectQueue(services.store.getState())!;
-        const albumTitles = entries.map(
-            entry => services.musicController.getTrack(entry.trackId)?.albumTitle,
-        );
-        expect(albumTitles).toEqual(
-            expect.arrayContaining([DEMO_ITEMS.multiDiscAlbum.title, 'Lunaisons']),
-        );
+        // Shuffle starts at a random index, and the tracks before it load in the background.
+        await waitFor(() => {
+            const { entries } = selectQueue(services.store.getState())!;
+            const albumTitles = entries.map(
+                entry => services.musicController.getTrack(entry.trackId)?.albumTitle,
+            );
+            expect(albumTitles).toEqual(
+                expect.arrayContaining([DEMO_ITEMS.multiDiscAlbum.title, 'Lunaisons']),
+            );
+        });
     });
 });
 
