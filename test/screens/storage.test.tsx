@@ -1,5 +1,6 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/screens/App';
+import { addCleanup } from '../support/cleanup';
 import { press, renderSignedInApp } from '../support/renderApp';
 import { startSignedIn } from '../support/startSignedIn';
 import { startTestServices } from '../support/startTestServices';
@@ -37,7 +38,11 @@ describe('a failed storage read at launch', () => {
 it('says so when changes cannot be saved', async () => {
     jest.spyOn(console, 'error').mockImplementation();
     const { platform } = await renderSignedInApp('jellyfin');
-    platform.keyValueStorage.setItem = () => Promise.reject(new Error('disk full'));
+    const setItem = jest
+        .spyOn(platform.keyValueStorage, 'setItem')
+        .mockRejectedValue(new Error('disk full'));
+    // A write that is still scheduled would otherwise log its failure after the test has ended.
+    addCleanup(() => setItem.mockRestore());
 
     await press('Settings');
     await press(/Prefer direct play/, 'switch');
