@@ -47,6 +47,6 @@ test('Choose a server', async ({ page, plex, jellyfin, capture }) => {
     await press(page, new RegExp(`^${jellyfin.name}, `));
     await press(page, 'Remove server');
     await press(page, 'Remove');
-    await expect(page.getByText('Choose a server')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Choose a server' })).toBeVisible();
     await capture('launch-choose-server');
 });

@@ -47,7 +47,8 @@ test('servers and settings', async ({ page, jellyfin, capture }) => {
     await press(page, 'Privacy note');
     await capture('settings-privacy');
     await press(page, 'Back');
-    await page.getByRole('button', { name: 'Open-source licenses' }).scrollIntoViewIfNeeded();
+    await page.mouse.move(150, 400);
+    await page.mouse.wheel(0, 2_000);
     await capture('settings-about');
     await press(page, 'Open-source licenses');
     await capture('settings-licenses');

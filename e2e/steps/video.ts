@@ -35,7 +35,7 @@ export async function waitForPlayback(page: Page): Promise<void> {
 /** From Home, through the item's Detail. */
 export async function playItem(page: Page, { title }: { title: string }): Promise<void> {
     await press(page, new RegExp(`^${title}, `));
-    await press(page, /^(Play$|Resume,)/);
+    await press(page, /^(Play$|Resume(,|$))/);
 }
 
 /** Runs `action` with the controls on screen, and again if they hide before it completes. */

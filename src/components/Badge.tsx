@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 const FOREGROUNDS = { outline: 'textPrimary', neutral: 'textSecondary', accent: 'accent' } as const;
@@ -34,7 +34,7 @@ export function Badge({ label, variant = 'neutral', icon, style }: BadgeProps): 
 
     return (
         <Box style={[fills[variant], style]}>
-            {icon && <Icon icon={icon} size={12} color={FOREGROUNDS[variant]} />}
+            {icon && <InlineIcon icon={icon} size={12} color={FOREGROUNDS[variant]} />}
             <Text variant="micro" color={FOREGROUNDS[variant]} numberOfLines={1}>
                 {label}
             </Text>

@@ -4,7 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '@/theme/colors';
 import { getHitSlop, RADIUS, SPACING } from '@/theme/layout';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -48,7 +48,7 @@ interface ButtonProps extends ButtonAction {
 
 const Container = styled(Touchable)<{ $size: keyof typeof SIZES; $background: ColorName | null }>`
     min-height: ${({ $size }) => SIZES[$size].height}px;
-    padding: ${SPACING.xxs}px ${({ $size }) => SIZES[$size].padding}px;
+    padding: ${SPACING.xs}px ${({ $size }) => SIZES[$size].padding}px;
     border-radius: ${({ $size }) => SIZES[$size].radius}px;
     justify-content: center;
     background-color: ${({ theme, $background }) => ($background ? theme.colors[$background] : 'transparent')};
@@ -104,7 +104,7 @@ export function Button(props: ButtonProps): ReactNode {
         >
             <Content $isHidden={isLoading}>
                 {icon && (
-                    <Icon
+                    <InlineIcon
                         icon={icon}
                         size={iconSize}
                         color={foreground}

@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import type { ColorName } from '@/theme/colors';
 import { getHitSlop, RADIUS, SPACING } from '@/theme/layout';
 import { MAX_FONT_SCALE } from '@/theme/typography';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -68,7 +68,9 @@ export function Chip({
             {...props}
         >
             {leading}
-            {icon && <Icon icon={icon} size={15} color={isDisabled ? 'iconMuted' : 'accent'} />}
+            {icon && (
+                <InlineIcon icon={icon} size={15} color={isDisabled ? 'iconMuted' : 'accent'} />
+            )}
             <Label
                 variant="label"
                 color={isDisabled ? 'textSecondary' : enabledColor}
@@ -78,7 +80,7 @@ export function Chip({
                 {label}
             </Label>
             {trailingIcon && (
-                <Icon
+                <InlineIcon
                     icon={trailingIcon}
                     size={15}
                     color={isSelected ? 'accent' : 'textSecondary'}

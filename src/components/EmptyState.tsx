@@ -6,6 +6,7 @@ import { SPACING } from '@/theme/layout';
 import { Button, type ButtonAction } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 
 const Container = styled.View`
     flex-grow: 1;
@@ -15,8 +16,8 @@ const Container = styled.View`
     gap: ${SPACING.lg}px;
 `;
 
-const Lines = styled.View`
-    max-width: 320px;
+const Lines = styled.View<{ $fontScale: number }>`
+    max-width: ${({ $fontScale }) => 320 * $fontScale}px;
     gap: 6px;
 `;
 
@@ -28,6 +29,7 @@ const Actions = styled.View`
 `;
 
 const Action = styled(Button)`
+    flex-grow: 1;
     min-width: 112px;
     max-width: 100%;
 `;
@@ -51,10 +53,12 @@ export function EmptyState({
     secondaryAction,
     style,
 }: EmptyStateProps): ReactNode {
+    const fontScale = useFontScale();
+
     return (
         <Container style={style}>
             <IconTile icon={icon} size={72} color={tone} background={`${tone}Subtle`} />
-            <Lines>
+            <Lines $fontScale={fontScale}>
                 <Text role="heading" variant="sectionTitle" align="center">
                     {title}
                 </Text>

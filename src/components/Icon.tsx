@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '@/theme/colors';
 
-interface IconProps {
+export const DEFAULT_ICON_SIZE = 20;
+
+export interface IconProps {
     icon: LucideIcon;
     size?: number;
     color?: ColorName;
@@ -15,7 +17,7 @@ interface IconProps {
 /** Decorative: the control around it carries the label. */
 export function Icon({
     icon: Glyph,
-    size = 20,
+    size = DEFAULT_ICON_SIZE,
     color = 'textPrimary',
     isFilled = false,
     strokeWidth = 2,

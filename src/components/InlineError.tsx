@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { SPACING } from '@/theme/layout';
 import { TEXT_STYLES } from '@/theme/typography';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useFontScale } from './useFontScale';
@@ -39,7 +39,7 @@ export function InlineError({ message, hint, style }: InlineErrorProps): ReactNo
     return (
         <Row accessible role="alert" aria-live="polite" style={style}>
             <IconCell $fontScale={fontScale}>
-                <Icon icon={CircleAlert} size={16} color="danger" />
+                <InlineIcon icon={CircleAlert} size={16} color="danger" />
             </IconCell>
             <Lines>
                 <Text variant="label" color="danger">

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '@/theme/layout';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,7 +48,7 @@ export function SectionHeader({ title, onPress, trailing, style }: SectionHeader
             {onPress ? (
                 <Link aria-label={title} onPress={() => onPress()}>
                     {heading}
-                    <Icon icon={ChevronRight} size={18} color="textSecondary" />
+                    <InlineIcon icon={ChevronRight} size={18} color="textSecondary" />
                 </Link>
             ) : (
                 heading

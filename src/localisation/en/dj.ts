@@ -12,7 +12,7 @@ export const dj = {
             title: 'What is sent',
             text: 'Your description, the playlist length and up to 2,000 track summaries: a temporary number, title, artist, album, genre, year and play count.',
         },
-        neverSent: { title: 'What is never sent', text: 'Your server URL, token or user name.' },
+        neverSent: { title: 'What is never sent', text: 'Your server URL, token or username.' },
         destination: {
             title: 'Where it goes and what is kept',
             text: 'Through Foyer’s relay to an AI provider, whose own policy applies. The relay keeps only a daily request count, under a keyed hash of your IP address. This phone keeps your last description and playlist.',

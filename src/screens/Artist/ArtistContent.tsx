@@ -14,6 +14,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { useBackdropLayout } from '@/components/useBackdropLayout';
 import { useSheet } from '@/components/useSheet';
 import type { Album, ItemDetail, Track } from '@/domain/items';
 import type { Page } from '@/domain/library';
@@ -31,7 +32,6 @@ import { usePlayMusic, type FetchTrackPage } from '../shared/music/usePlayMusic'
 import { useActiveClient, useIsOffline } from '../shared/servers/ActiveServerContext';
 
 export const BACKDROP_HEIGHT = 308;
-const TITLE_REVEAL_OFFSET = BACKDROP_HEIGHT - 140;
 
 const Section = styled.View`
     margin-top: ${SPACING.xs}px;
@@ -109,6 +109,7 @@ export function ArtistContent({
     const client = useActiveClient();
     const { playList } = usePlayMusic();
     const artistMenu = useSheet();
+    const { revealOffset } = useBackdropLayout(BACKDROP_HEIGHT);
     const [menuTrack, setMenuTrack] = useState<Track | null>(null);
     const fetchPage: FetchTrackPage = ({ music }, range) => music.getArtistTracks(id, range);
     const summary = joinParts([
@@ -120,7 +121,7 @@ export function ArtistContent({
         <NavigationBar
             title={title}
             buttonVariant="artwork"
-            revealOffset={TITLE_REVEAL_OFFSET}
+            revealOffset={revealOffset}
             onBack={navigation.goBack}
             actions={
                 <IconButton

@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { Artwork } from '@/components/Artwork';
 import { ARTWORK_SHAPES, getArtworkPath } from '@/components/artworkShape';
 import { BlurredArtwork } from '@/components/BlurredArtwork';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/InlineIcon';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Text } from '@/components/Text';
@@ -96,7 +96,7 @@ export function EpisodeDetail({ episode, detail, errorKind }: EpisodeDetailProps
                             <ShowTitle variant="label" numberOfLines={2}>
                                 {episode.showTitle}
                             </ShowTitle>
-                            <Icon icon={ChevronRight} size={15} color="textSecondary" />
+                            <InlineIcon icon={ChevronRight} size={15} color="textSecondary" />
                         </ShowLink>
                         <Text role="heading" variant="title">
                             {episode.title}

@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Badge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/InlineIcon';
 import { Text } from '@/components/Text';
 import type { ItemDetail } from '@/domain/items';
 import type { MediaVersion } from '@/domain/mediaVersion';
@@ -52,7 +52,7 @@ export function FactsLine({ detail, version }: FactsLineProps): ReactNode {
                 </Facts>
                 {rating !== null && (
                     <Rating accessible aria-label={t('detail.rating', { rating })}>
-                        <Icon icon={Star} size={12} isFilled />
+                        <InlineIcon icon={Star} size={12} isFilled />
                         <Text variant="label" weight="regular">
                             {rating}
                         </Text>

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/InlineIcon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACING } from '@/theme/layout';
@@ -57,12 +57,12 @@ export function PickerButton({
             onPress={() => onPress()}
         >
             <Heading>
-                {hasIcon && <Icon icon={icon} size={12} color="textSecondary" />}
+                {hasIcon && <InlineIcon icon={icon} size={12} color="textSecondary" />}
                 <Label variant="caption" color="textSecondary" numberOfLines={1}>
                     {label}
                 </Label>
                 {hasChoice && (
-                    <Icon icon={ChevronDown} size={14} color="accent" strokeWidth={2.5} />
+                    <InlineIcon icon={ChevronDown} size={14} color="accent" strokeWidth={2.5} />
                 )}
             </Heading>
             <Text variant="label" numberOfLines={2}>

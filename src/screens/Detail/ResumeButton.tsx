@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/InlineIcon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -98,7 +98,7 @@ export function ResumeButton({
 
     return (
         <Container feedback="dim" aria-label={`${label}, ${timeLeft}`} onPress={() => onPress()}>
-            <Icon icon={Play} size={16} color="onAccent" isFilled />
+            <InlineIcon icon={Play} size={16} color="onAccent" isFilled />
             <Label variant="headline" color="onAccent" numberOfLines={1}>
                 {label}
             </Label>

@@ -10,6 +10,7 @@ import { useServerQuery } from '@/store/api/useServerQuery';
 import { SPACING } from '@/theme/layout';
 import { useOpenItem } from '../navigation/useOpenItem';
 import { useIsOffline } from '../shared/servers/ActiveServerContext';
+import { usePendingProgress } from '../shared/video-items/usePendingProgress';
 import { formatEpisodeNumber, formatSeasonHeading } from './detailText';
 
 const Section = styled.View`
@@ -25,7 +26,8 @@ export function SeasonCarousel({ episode }: { episode: Episode }): ReactNode {
         episodesQuery,
         seasonId === null ? skipToken : { showId, seasonId },
     );
-    const otherEpisodes = data.filter(({ id }) => id !== episode.id);
+    const applyPendingProgress = usePendingProgress();
+    const otherEpisodes = data.filter(({ id }) => id !== episode.id).map(applyPendingProgress);
 
     if (seasonId === null || otherEpisodes.length === 0) {
         return null;

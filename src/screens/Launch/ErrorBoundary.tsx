@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { EmptyState } from '@/components/EmptyState';
 import { t } from '@/localisation';
+import { LaunchFailure } from './LaunchFailure';
 
 /** Replaces the screens after a render error. The store, and music with it, keep running. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
@@ -16,7 +16,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
             return this.props.children;
         }
         return (
-            <EmptyState
+            <LaunchFailure
                 icon={CircleAlert}
                 tone="danger"
                 title={t('launch.crash.title')}

@@ -1,10 +1,10 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 import { Dialog } from '@/components/Dialog';
-import { EmptyState } from '@/components/EmptyState';
 import { useSheet } from '@/components/useSheet';
 import { t } from '@/localisation';
 import { usePlatform } from '@/platform/PlatformContext';
+import { LaunchFailure } from './LaunchFailure';
 
 /** Shown when the saved state cannot be read. Reset is the way out when it is corrupt. */
 export function StorageFailureScreen({ onRetry }: { onRetry(): void }): ReactNode {
@@ -22,7 +22,7 @@ export function StorageFailureScreen({ onRetry }: { onRetry(): void }): ReactNod
 
     return (
         <>
-            <EmptyState
+            <LaunchFailure
                 icon={HardDrive}
                 title={t('launch.readFailure.title')}
                 message={t('launch.readFailure.message')}

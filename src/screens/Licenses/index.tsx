@@ -1,6 +1,8 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import licenses from '@/assets/licenses.generated.json';
+import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
@@ -39,6 +41,7 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
                     <ListRow
                         title={item.name}
                         subtitle={item.licenseId}
+                        trailing={<Icon icon={ChevronRight} size={18} color="iconMuted" />}
                         onPress={() => showLicense(item)}
                     />
                 )}

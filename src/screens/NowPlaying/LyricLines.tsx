@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useReduceMotion } from '@/components/useReduceMotion';
 import type { LyricLine } from '@/domain/playback';
 import { t } from '@/localisation';
@@ -66,27 +67,32 @@ export function LyricLines({ lines }: { lines: LyricLine[] }): ReactNode {
         findActiveLineIndex(lines, state.positionMs + LOOKAHEAD_MS),
     );
     const isMotionReduced = useReduceMotion();
+    // The line before the active one stays in view, unless large text leaves no room for both.
+    const leadingLineCount = useIsLargeText() ? 0 : 1;
     const scrollViewRef = useRef<ScrollView>(null);
     const lineOffsetsRef = useRef(new Map<number, number>());
     const activeIndexRef = useRef(activeIndex);
     const userScrolledAtRef = useRef(0);
 
-    const scrollToActiveLine = useCallback((isAnimated: boolean) => {
-        if (Date.now() - userScrolledAtRef.current > USER_SCROLL_HOLD_MS) {
-            // The line before the active one stays in view.
-            const y = lineOffsetsRef.current.get(activeIndexRef.current - 1) ?? 0;
-            scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
-        }
-    }, []);
+    const scrollToActiveLine = useCallback(
+        (isAnimated: boolean) => {
+            if (Date.now() - userScrolledAtRef.current > USER_SCROLL_HOLD_MS) {
+                const y =
+                    lineOffsetsRef.current.get(activeIndexRef.current - leadingLineCount) ?? 0;
+                scrollViewRef.current?.scrollTo({ y, animated: isAnimated });
+            }
+        },
+        [leadingLineCount],
+    );
 
     const saveLineOffset = useCallback(
         (index: number, event: LayoutChangeEvent) => {
             lineOffsetsRef.current.set(index, event.nativeEvent.layout.y);
-            if (index === activeIndexRef.current - 1) {
+            if (index === activeIndexRef.current - leadingLineCount) {
                 scrollToActiveLine(false);
             }
         },
-        [scrollToActiveLine],
+        [leadingLineCount, scrollToActiveLine],
     );
 
     useEffect(() => {

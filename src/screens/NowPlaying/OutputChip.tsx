@@ -10,6 +10,7 @@ import { Chip } from '@/components/Chip';
 import { t } from '@/localisation';
 import type { AudioRoute } from '@/platform/audio';
 import { usePlatform } from '@/platform/PlatformContext';
+import { LARGE_FONT_SCALE } from '@/theme/typography';
 
 const ROUTE_ICONS: Record<AudioRoute['type'], LucideIcon> = {
     speaker: Smartphone,
@@ -29,6 +30,7 @@ export function OutputChip({ route }: { route: AudioRoute }): ReactNode {
         <Chip
             icon={ROUTE_ICONS[route.type]}
             label={name}
+            maxFontScale={LARGE_FONT_SCALE}
             aria-label={t('nowPlaying.output.label', { name })}
             onPress={showRoutePicker ?? undefined}
         />

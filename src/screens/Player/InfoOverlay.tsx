@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Text } from '@/components/Text';
+import { useFontScale } from '@/components/useFontScale';
 import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 import { useActiveServer } from '../shared/servers/ActiveServerContext';
-import { Card } from './Card';
+import { Card, CARD_WIDTH } from './Card';
 import { describeStream } from './describeStream';
 import { usePlayer } from './PlayerContext';
 
-const Panel = styled(Card)`
+const Panel = styled(Card)<{ $fontScale: number }>`
+    width: ${({ $fontScale }) => CARD_WIDTH * $fontScale}px;
     margin-top: ${SPACING.xs}px;
     flex-shrink: 1;
     align-self: flex-end;
@@ -47,6 +49,7 @@ const FlexibleText = styled(Text)`
 export function InfoOverlay(): ReactNode {
     const { stream, selection } = usePlayer().session;
     const server = useActiveServer();
+    const fontScale = useFontScale();
 
     if (!stream || !selection) {
         return null;
@@ -55,7 +58,7 @@ export function InfoOverlay(): ReactNode {
     const { title, explanation, rows } = describeStream(stream, selection, server.name);
 
     return (
-        <Panel>
+        <Panel $fontScale={fontScale}>
             <ScrollView alwaysBounceVertical={false}>
                 <Summary>
                     <Row>

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import type { ConnectionType, Server, ServerStatus } from '@/domain/server';
 import { t } from '@/localisation';
 import { formatElapsedTime } from '@/localisation/formatDuration';
@@ -12,13 +13,22 @@ import { joinParts } from '@/localisation/formatItem';
 import { selectConnectionType } from '@/store/connections';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveServerId } from '@/store/servers';
-import { SPACING } from '@/theme/layout';
+import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { ServerStatusLine } from './ServerStatusLine';
 import { useReconnect } from './useReconnect';
 import { useServerReachability } from './useServerReachability';
 
+const AVATAR_SIZE = 42;
+
 const Action = styled(Button)`
     margin-right: ${SPACING.xs}px;
+`;
+
+// Aligned with the row's text.
+const StackedAction = styled(Button)`
+    margin: ${SPACING.xxs}px ${SCREEN_MARGIN}px ${SPACING.sm}px
+        ${SCREEN_MARGIN + AVATAR_SIZE + SPACING.sm}px;
+    align-self: flex-start;
 `;
 
 function formatStatus(
@@ -48,6 +58,7 @@ export function ServerRow({ server, onPress, onSignInAgain }: ServerRowProps): R
     const connectionType = useAppSelector(state => selectConnectionType(state, server.id));
     const { isReconnecting, reconnect } = useReconnect(server.id);
     const reachability = useServerReachability(server);
+    const isStacked = useIsLargeText();
     const status = isReconnecting ? 'testing' : reachability;
     const account = joinParts([t(`servers.kind.${server.kind}`), server.userName]);
     const statusText = formatStatus(status, server, connectionType);
@@ -60,21 +71,30 @@ export function ServerRow({ server, onPress, onSignInAgain }: ServerRowProps): R
     const action = actions[status];
 
     return (
-        <ListRow
-            title={server.name}
-            subtitle={account}
-            aria-label={`${server.name}, ${account}, ${statusText}`}
-            aria-selected={isActive}
-            minHeight={80}
-            isActive={isActive}
-            leading={
-                <Avatar name={server.userName} size={42} color={isActive ? 'accent' : undefined} />
-            }
-            trailing={isActive && !action && <Icon icon={Check} color="accent" />}
-            action={action && <Action variant="secondary" size="small" {...action} />}
-            onPress={onPress}
-        >
-            <ServerStatusLine status={status} text={statusText} />
-        </ListRow>
+        <>
+            <ListRow
+                title={server.name}
+                subtitle={account}
+                aria-label={`${server.name}, ${account}, ${statusText}`}
+                aria-selected={isActive}
+                minHeight={80}
+                isActive={isActive}
+                leading={
+                    <Avatar
+                        name={server.userName}
+                        size={AVATAR_SIZE}
+                        color={isActive ? 'accent' : undefined}
+                    />
+                }
+                trailing={isActive && !action && <Icon icon={Check} color="accent" />}
+                action={
+                    action && !isStacked && <Action variant="secondary" size="small" {...action} />
+                }
+                onPress={onPress}
+            >
+                <ServerStatusLine status={status} text={statusText} />
+            </ListRow>
+            {action && isStacked && <StackedAction variant="secondary" size="small" {...action} />}
+        </>
     );
 }
