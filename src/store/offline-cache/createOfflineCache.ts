@@ -41,16 +41,15 @@ function formatRowId({ serverId, queryName, argumentsJson }: ResponseKey): strin
 }
 
 function parseStorageKey(storageKey: string): Row {
-    const [sequenceNumber, byteCount, serverId = '', queryName = '', ...argumentParts] = storageKey
-        .slice(VERSION_PREFIX.length)
-        .split(':');
+    const fields = storageKey.slice(VERSION_PREFIX.length).split(':', 4);
+    const [sequenceNumber, byteCount, serverId = '', queryName = ''] = fields;
     return {
         storageKey,
         sequenceNumber: Number(sequenceNumber),
         byteCount: Number(byteCount),
         serverId,
         queryName,
-        argumentsJson: argumentParts.join(':'),
+        argumentsJson: storageKey.slice(VERSION_PREFIX.length + fields.join(':').length + 1),
     };
 }
 
@@ -85,20 +84,27 @@ export function createOfflineCache(
         return [row.storageKey];
     }
 
-    /** Returns the storage keys of the replaced and the evicted rows. */
-    function addToIndex(row: Row): string[] {
-        const obsoleteKeys = removeFromIndex(formatRowId(row));
-        rows.set(formatRowId(row), row);
-        totalBytes += row.byteCount;
-        lastSequenceNumber = Math.max(lastSequenceNumber, row.sequenceNumber);
-        revision += 1;
+    /** Returns the storage keys to delete. */
+    function evictOldestRows(): string[] {
+        const evictedKeys: string[] = [];
         for (const oldestRowId of rows.keys()) {
             if (totalBytes <= maxTotalBytes) {
                 break;
             }
-            obsoleteKeys.push(...removeFromIndex(oldestRowId));
+            evictedKeys.push(...removeFromIndex(oldestRowId));
         }
-        return obsoleteKeys;
+        return evictedKeys;
+    }
+
+    /** Returns the storage keys of the replaced and the evicted rows. */
+    function addToIndex(row: Row): string[] {
+        const rowId = formatRowId(row);
+        const replacedKeys = removeFromIndex(rowId);
+        rows.set(rowId, row);
+        totalBytes += row.byteCount;
+        lastSequenceNumber = Math.max(lastSequenceNumber, row.sequenceNumber);
+        revision += 1;
+        return totalBytes > maxTotalBytes ? replacedKeys.concat(evictOldestRows()) : replacedKeys;
     }
 
     async function deleteKeys(storageKeys: string[]): Promise<void> {
