@@ -121,6 +121,8 @@ export function describeMusic(getContract: GetContract): void {
         const { client, tracks } = getContract();
         const track = getElement(tracks, 0);
         addCleanup(() => client.music.setFavorite(track.id, false));
+        // The start report counts a play, which would change the most played track of the next run.
+        addCleanup(() => client.progress.setWatched(track.id, false));
         await client.music.setFavorite(track.id, false);
         const { session } = await client.playback.openAudioStream(track, 'original');
         const report = { session, positionMs: 1_000, durationMs: track.durationMs };
