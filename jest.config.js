@@ -1,6 +1,12 @@
 module.exports = {
     preset: '@react-native/jest-preset',
-    roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/scripts'],
+    roots: [
+        '<rootDir>/src',
+        '<rootDir>/test',
+        '<rootDir>/dev',
+        '<rootDir>/scripts',
+        '<rootDir>/benchmarks',
+    ],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['./test/setup.ts'],
