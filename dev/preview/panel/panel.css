@@ -19,13 +19,17 @@
 
     aside {
         flex: 1 0 340px;
-        max-width: 420px;
+        max-width: 440px;
+        max-height: calc(100vh - 32px);
+        overflow: auto;
     }
 
     iframe {
         display: block;
         width: 390px;
         height: 844px;
+        /* Keeps the tab bar in view on a laptop. */
+        max-height: calc(100vh - 52px);
         border: 10px solid #000;
         border-radius: 26px;
         background: #000;
@@ -68,11 +72,13 @@
 
     code {
         font-size: 12px;
+        margin-right: 8px;
+        white-space: nowrap;
         user-select: all;
     }
 
     a {
-        margin-left: 8px;
+        display: inline-block;
         color: light-dark(#d6194f, #ff5c86);
         white-space: nowrap;
     }
