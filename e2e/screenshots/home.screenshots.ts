@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { openApp, press, signInToJellyfin } from '../fixtures';
-import { test } from './fixtures';
+import { test, waitForImages } from './fixtures';
 
 async function waitForRows(page: Page): Promise<void> {
+    await expect(page.getByRole('heading', { name: 'Continue Watching' })).toBeVisible();
     await expect(page.getByRole('heading', { name: 'Recently Added in Music' })).toBeAttached();
 }
 
@@ -47,6 +48,7 @@ test('Home while loading, and without a connection or a cache', async ({
 test('Home from the cache', async ({ page, jellyfin, capture }) => {
     await signInToJellyfin(page, jellyfin);
     await waitForRows(page);
+    await waitForImages(page);
 
     jellyfin.setFault({ type: 'status', status: 500, path: /Resume/ });
     await page.reload();
