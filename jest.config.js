@@ -14,6 +14,8 @@ module.exports = {
     transformIgnorePatterns: [
         'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|lucide-react-native|immer|react-redux|@reduxjs|i18n-js|make-plural))',
     ],
+    // The default leaves one core idle, which is half of a small CI machine.
+    maxWorkers: '100%',
     // A screen test renders the whole app, and the first one in a file also loads it.
     testTimeout: 120_000,
 };
