@@ -49,4 +49,5 @@ export const settings = {
     version: 'Foyer %{version}',
     notice: 'Foyer is an independent third-party client, not affiliated with Plex or Jellyfin. No ads, no analytics, no tracking.',
     licenses: 'Open-source licenses',
+    licensesTitle: 'Licenses',
 };

@@ -31,7 +31,9 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
 
     return (
         <Screen
-            header={<NavigationBar title={t('settings.licenses')} onBack={navigation.goBack} />}
+            header={
+                <NavigationBar title={t('settings.licensesTitle')} onBack={navigation.goBack} />
+            }
         >
             <ScreenList
                 isBounded

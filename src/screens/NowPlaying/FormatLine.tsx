@@ -6,9 +6,9 @@ import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useIsLargeText } from '@/components/useIsLargeText';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import type { AudioFile } from '@/domain/items';
 import { RADIUS, SPACING } from '@/theme/layout';
-import { useIsNarrow } from '../shared/music/useIsNarrow';
 import { useMusicState } from '../shared/music/useMusicState';
 import { describeFormat } from './describeFormat';
 

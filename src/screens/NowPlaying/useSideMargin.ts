@@ -1,5 +1,5 @@
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
-import { useIsNarrow } from '../shared/music/useIsNarrow';
 
 /** The side margin of Now Playing, which a narrow phone reduces to fit the five transport buttons. */
 export function useSideMargin(): number {

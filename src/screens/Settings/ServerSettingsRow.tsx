@@ -8,6 +8,7 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { StatusDot } from '@/components/StatusDot';
 import { useIsLargeText } from '@/components/useIsLargeText';
 import { useSheet } from '@/components/useSheet';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import type { Server } from '@/domain/server';
 import { t } from '@/localisation';
 import { joinParts } from '@/localisation/formatItem';
@@ -22,7 +23,10 @@ export function ServerSettingsRow({ server }: { server: Server }): ReactNode {
     const signInAgain = useSignInAgain();
     const menu = useSheet();
     const isSignedOut = status === 'unauthorized';
-    const hasSignInButton = !useIsLargeText() && isSignedOut;
+    const isLargeText = useIsLargeText();
+    const isNarrow = useIsNarrow();
+    // The menu has the same action where the button does not fit.
+    const hasSignInButton = isSignedOut && !isLargeText && !isNarrow;
     const problem = status === 'offline' || isSignedOut ? t(`servers.status.${status}`) : null;
     const subtitle = joinParts(
         problem ? [server.userName, problem] : [t(`servers.kind.${server.kind}`), server.userName],

@@ -4,13 +4,13 @@ import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { useIsLargeText } from '@/components/useIsLargeText';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import type { Track } from '@/domain/items';
 import { RADIUS } from '@/theme/layout';
 import { useIsOnline } from '../servers/ActiveServerContext';
 import { LevelIndicator } from './LevelIndicator';
 import { formatTrackArtist } from './trackLabels';
 import { TrackMenuButton } from './TrackMenuButton';
-import { useIsNarrow } from './useIsNarrow';
 import { useIsCurrentTrack } from './useMusicState';
 
 interface TrackRowProps {

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Sheet } from '@/components/Sheet';
 import type { SheetController } from '@/components/useSheet';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { t } from '@/localisation';
 import { useAppSelector } from '@/store/hooks';
 import { selectServers } from '@/store/servers';
@@ -19,18 +20,19 @@ export function ServerSwitcher({ sheet }: { sheet: SheetController }): ReactNode
     const servers = useAppSelector(selectServers);
     const { switchServer, pinSheet } = useServerSwitch();
     const signInAgain = useSignInAgain();
+    const hasIcons = !useIsNarrow();
 
     const footer = (
         <ButtonRow>
             <Button
                 variant="secondary"
-                icon={Plus}
+                icon={hasIcons ? Plus : undefined}
                 label={t('servers.add')}
                 onPress={() => sheet.close(() => navigation.navigate('AddServer'))}
             />
             <Button
                 variant="secondary"
-                icon={Settings}
+                icon={hasIcons ? Settings : undefined}
                 label={t('servers.manage')}
                 onPress={() => sheet.close(() => navigation.navigate('Settings'))}
             />
