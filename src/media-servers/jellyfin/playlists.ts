@@ -6,6 +6,7 @@ import type {
 } from '@jellyfin/sdk/lib/generated-client/models';
 import type { PlaylistEntry } from '@/domain/items';
 import { splitIntoBatches } from '@/utility/arrays';
+import { fetchAllItems } from '../fetchAllItems';
 import type { MusicClient } from '../MediaServerClient';
 import { MediaServerError } from '../MediaServerError';
 import { mapRows, readRecord, readString } from '../readJson';
@@ -14,7 +15,7 @@ import {
     formatPath,
     LIST_FIELDS,
     mapItemOfType,
-    requestItems,
+    requestPage,
     requestRows,
     TRACK_QUERY,
 } from './requestItems';
@@ -89,15 +90,18 @@ async function createPlaylist(
 export function createPlaylistMethods(connection: ServerConnection): PlaylistMethods {
     return {
         getPlaylists: () =>
-            requestItems(connection, 'playlist', {
-                path: '/Items',
-                query: {
-                    recursive: true,
-                    includeItemTypes: 'Playlist',
-                    sortBy: 'SortName',
-                    fields: `${LIST_FIELDS},ChildCount,CanDelete`,
-                },
-            }),
+            fetchAllItems(range =>
+                requestPage(connection, 'playlist', {
+                    path: '/Items',
+                    query: {
+                        ...range,
+                        recursive: true,
+                        includeItemTypes: 'Playlist',
+                        sortBy: 'SortName,DateCreated',
+                        fields: `${LIST_FIELDS},ChildCount,CanDelete`,
+                    },
+                }),
+            ),
 
         getPlaylistEntries(playlistId, range) {
             const path = formatPath`/Playlists/${playlistId}/Items`;

@@ -2,17 +2,17 @@ import type { Playlist, PlaylistEntry } from '@/domain/items';
 import type { Page, PageRange } from '@/domain/library';
 import { splitIntoBatches } from '@/utility/arrays';
 import { encodeUrlComponent } from '@/utility/queryString';
+import { fetchAllItems } from '../fetchAllItems';
 import { MediaServerError } from '../MediaServerError';
 import { mapRows, readRecord, readString } from '../readJson';
 import type { ServerConnection } from '../ServerConnection';
-import { mapItem } from './mappers/mapItem';
+import { mapItem, mapItemsOfType } from './mappers/mapItem';
 import {
     getMetadataPath,
     getPlaylistPath,
     LIBRARY_IDENTIFIER,
     MAX_IDS_PER_REQUEST,
     requestFirstRow,
-    requestItems,
     requestPage,
     sendCommand,
 } from './requests';
@@ -34,7 +34,9 @@ function mapPlaylistEntry(row: unknown, index: number): PlaylistEntry | null {
 
 export async function getPlaylists(connection: ServerConnection): Promise<Playlist[]> {
     const options = { path: '/playlists', query: { playlistType: 'audio' } };
-    const playlists = await requestItems(connection, options, 'playlist');
+    const playlists = await fetchAllItems(range =>
+        requestPage(connection, options, range, rows => mapItemsOfType(rows, 'playlist')),
+    );
     return playlists.sort((first, second) => first.sortTitle.localeCompare(second.sortTitle));
 }
 

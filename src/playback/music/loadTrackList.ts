@@ -1,10 +1,9 @@
 import type { Track } from '@/domain/items';
 import { PAGE_SIZE, type PageRange } from '@/domain/library';
+import { BULK_PAGE_SIZE } from '@/media-servers/fetchAllItems';
 import type { QueueStartOptions, TrackList } from './MusicController';
 import { MAX_QUEUE_LENGTH } from './queue';
 import { createSeed, shuffleValues } from './shuffle';
-
-const BACKGROUND_PAGE_SIZE = 500;
 
 export interface FirstPage {
     /** The first of these is the track to play. */
@@ -54,15 +53,15 @@ export function planRemainingRanges(
     isShuffled: boolean,
 ): ListRange[] {
     const ranges: ListRange[] = [];
-    for (let index = startIndex + PAGE_SIZE; index < totalCount; index += BACKGROUND_PAGE_SIZE) {
+    for (let index = startIndex + PAGE_SIZE; index < totalCount; index += BULK_PAGE_SIZE) {
         ranges.push({
             side: 'end',
             startIndex: index,
-            limit: Math.min(BACKGROUND_PAGE_SIZE, totalCount - index),
+            limit: Math.min(BULK_PAGE_SIZE, totalCount - index),
         });
     }
-    for (let endIndex = startIndex; endIndex > 0; endIndex -= BACKGROUND_PAGE_SIZE) {
-        const limit = Math.min(BACKGROUND_PAGE_SIZE, endIndex);
+    for (let endIndex = startIndex; endIndex > 0; endIndex -= BULK_PAGE_SIZE) {
+        const limit = Math.min(BULK_PAGE_SIZE, endIndex);
         ranges.push({ side: 'start', startIndex: endIndex - limit, limit });
     }
 
@@ -121,15 +120,4 @@ async function loadSide(
 export async function loadRemainingPages(options: RemainingPagesOptions): Promise<void> {
     await loadSide(options, 'end');
     await loadSide(options, 'start');
-}
-
-export async function fetchAllTracks(fetchPage: TrackList['fetchPage']): Promise<Track[]> {
-    const tracks: Track[] = [];
-    for (let startIndex = 0; ; startIndex += BACKGROUND_PAGE_SIZE) {
-        const { items, totalCount } = await fetchPage({ startIndex, limit: BACKGROUND_PAGE_SIZE });
-        tracks.push(...items);
-        if (startIndex + BACKGROUND_PAGE_SIZE >= totalCount) {
-            return tracks;
-        }
-    }
 }

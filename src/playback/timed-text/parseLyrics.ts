@@ -62,11 +62,11 @@ function removeExtraGaps(lines: LyricLine[]): LyricLine[] {
  * Returns lines that are either all timed, in order of time, or all untimed. An empty `text` is
  * a pause or a stanza break. Throws a `RangeError` beyond the size limits.
  */
-export function parseLyrics(document: LyricsDocument): LyricLine[] {
+export function parseLyrics(lyrics: LyricsDocument): LyricLine[] {
     const parsed =
-        document.format === 'lrc'
-            ? parseLrc(document.text)
-            : document.lines.map(line => ({ ...line, text: cleanText(line.text) }));
+        lyrics.format === 'lrc'
+            ? parseLrc(lyrics.text)
+            : lyrics.lines.map(line => ({ ...line, text: cleanText(line.text) }));
     const timed = parsed.filter(line => line.startMs !== null);
     timed.sort((first, second) => (first.startMs ?? 0) - (second.startMs ?? 0));
     const lines = removeExtraGaps(timed.length > 0 ? timed : parsed);

@@ -21,7 +21,7 @@ import type { Page } from '@/domain/library';
 import { t } from '@/localisation';
 import { joinParts } from '@/localisation/formatItem';
 import { formatCount } from '@/localisation/formatNumber';
-import { fetchAllTracks } from '@/playback/music/loadTrackList';
+import { fetchAllItems } from '@/media-servers/fetchAllItems';
 import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 import { useOpenItem } from '../navigation/useOpenItem';
 import { MusicMenu } from '../shared/music/MusicMenu';
@@ -183,7 +183,7 @@ export function ArtistContent({
                 item={artist}
                 subtitle={formatCount('track', totalCount)}
                 trackCount={totalCount}
-                loadTracks={() => fetchAllTracks(range => fetchPage(client, range))}
+                loadTracks={() => fetchAllItems(range => fetchPage(client, range))}
             />
         </Screen>
     );

@@ -16,7 +16,7 @@ import { ListBanners } from '../shared/library/ListBanners';
 import { createArrayList, type ItemList } from '../shared/paging/ItemList';
 import { ItemRows, THUMBNAIL_SIZES } from './ItemRows';
 
-/** Both servers return every playlist in one response. */
+/** Plex has no letter index for playlists, so all pages are read and indexed on the device. */
 function usePlaylists(): ItemList {
     const { data, errorKind, refetch } = useServerQuery(playlistsQuery, undefined);
     const list = useMemo(() => createArrayList('playlists', data, 'ascending'), [data]);

@@ -8,7 +8,7 @@ import { useSheet, type SheetController } from '@/components/useSheet';
 import type { Playlist } from '@/domain/items';
 import { t } from '@/localisation';
 import { formatCount } from '@/localisation/formatNumber';
-import { fetchAllTracks } from '@/playback/music/loadTrackList';
+import { fetchAllItems } from '@/media-servers/fetchAllItems';
 import { deletePlaylist, fetchPlaylistTracks, renamePlaylist } from '@/store/api/music';
 import { useAppDispatch } from '@/store/hooks';
 import { MusicMenu } from '../shared/music/MusicMenu';
@@ -54,7 +54,7 @@ export function PlaylistMenu({ sheet, playlist, trackCount }: PlaylistMenuProps)
                 item={playlist}
                 subtitle={formatCount('track', trackCount)}
                 trackCount={trackCount}
-                loadTracks={() => fetchAllTracks(range => fetchPlaylistTracks(client, id, range))}
+                loadTracks={() => fetchAllItems(range => fetchPlaylistTracks(client, id, range))}
             >
                 {isEditable && (
                     <>
