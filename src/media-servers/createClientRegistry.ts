@@ -45,10 +45,16 @@ export function createClientRegistry(options: ClientRegistryOptions): ClientRegi
         if (!server) {
             throw new MediaServerError('cancelled', `No saved server has serverId ${serverId}`);
         }
+        let latestServer = server;
+        /** Signing out follows the removal of the record, and uses its last state. */
+        function getServer(): Server {
+            latestServer = findServer(serverId) ?? latestServer;
+            return latestServer;
+        }
+
         const { createClient, createProtocol } = FACTORIES[server.kind];
         const connection = createServerConnection({
-            // Signing out follows the removal of the record.
-            getServer: () => findServer(serverId) ?? server,
+            getServer,
             onEvent: event => onConnectionEvent(serverId, event),
             protocol: createProtocol(context),
             timeouts: context.timeouts,

@@ -74,6 +74,20 @@ describe('removeServer', () => {
         expect(server.requests.filter(({ path }) => path === '/Sessions/Logout')).toHaveLength(1);
     });
 
+    it('signs out through an address that was saved after the launch', async () => {
+        const { store, server, platform, first } = await startWithTwoUsers();
+        const movedServer = await startTestJellyfin();
+        await server.close();
+        await store.dispatch(
+            editServerAddresses(first.id, [{ url: movedServer.url, type: 'local' }]),
+        );
+        platform.network.setState({});
+
+        await store.dispatch(removeServer(first.id));
+
+        expect(movedServer.requests.map(({ path }) => path)).toContain('/Sessions/Logout');
+    });
+
     it('deletes only its own token, even when the server is unreachable', async () => {
         const { store, server, platform, first, second } = await startWithTwoUsers();
         await server.close();
