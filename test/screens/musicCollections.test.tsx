@@ -71,12 +71,12 @@ describe('Artist', () => {
         await press('Shuffle');
 
         await findNowPlaying();
-        // Shuffle starts at a random index, and the tracks before it load in the background.
-        await waitFor(() => {
-            const { entries } = selectQueue(services.store.getState())!;
-            const albumTitles = entries.map(
-                entry => services.musicController.getTrack(entry.trackId)?.albumTitle,
-            );
+        // Shuffle starts at a random index. The tracks before it arrive later, as ids only.
+        await waitFor(async () => {
+            const { musicController, store } = services;
+            const trackIds = selectQueue(store.getState())!.entries.map(entry => entry.trackId);
+            await musicController.loadTracks(trackIds);
+            const albumTitles = trackIds.map(id => musicController.getTrack(id)?.albumTitle);
             expect(albumTitles).toEqual(
                 expect.arrayContaining([DEMO_ITEMS.multiDiscAlbum.title, 'Lunaisons']),
             );
